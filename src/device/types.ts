@@ -1,0 +1,69 @@
+export type Unsubscribe = () => void;
+
+/** Text by key. Nothing secret goes here. */
+export interface AppStorage {
+  /** One entry for each key, null where nothing is stored. */
+  read(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all entries or none. */
+  write(entries: Record<string, string>): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+  keys(): Promise<string[]>;
+}
+
+/** One secret text per server, in the platform's keychain. */
+export interface SecretStore {
+  read(serverId: string): Promise<string | null>;
+  write(serverId: string, secret: string): Promise<void>;
+  remove(serverId: string): Promise<void>;
+  serverIds(): Promise<string[]>;
+}
+
+export type AlertPermission = 'granted' | 'denied' | 'notAsked';
+
+export interface QuietSummary {
+  key: string;
+  title: string;
+  body: string;
+  at: number;
+  /** Null when it covers several servers. */
+  serverId: string | null;
+}
+
+export interface AlertSink {
+  /** Shows a notification, replacing an earlier one with the same key. */
+  notify(
+    title: string,
+    body: string,
+    key: string,
+    serverId: string | null,
+  ): Promise<void>;
+  /** Hands the summary to the system, replacing one with the same key. */
+  scheduleSummary(summary: QuietSummary): Promise<void>;
+  cancelSummary(key: string): Promise<void>;
+  permission(): Promise<AlertPermission>;
+  requestPermission(): Promise<AlertPermission>;
+  openSystemSettings(): Promise<void>;
+  /** Reports each tapped alert once, including the one that launched the app. */
+  onOpen(listener: (serverId: string) => void): Unsubscribe;
+}
+
+export interface Scheduler {
+  /** Runs the check about this often. Calling it again changes the period. */
+  repeat(minutes: number, check: () => Promise<void>): Promise<void>;
+}
+
+/** A yes or no that the system can change at any time. */
+export interface Signal {
+  current(): boolean;
+  subscribe(listener: (value: boolean) => void): Unsubscribe;
+}
+
+export interface Device {
+  storage: AppStorage;
+  secrets: SecretStore;
+  alerts: AlertSink;
+  scheduler: Scheduler;
+  /** False only when there is no network at all; a LAN without internet counts. */
+  connected: Signal;
+  inFront: Signal;
+}
