@@ -1,0 +1,27 @@
+import BackgroundFetch from 'react-native-background-fetch';
+
+// Every run has the same task id, so a check that outlives its timeout could
+// otherwise finish the next run's task.
+let currentRun = 0;
+
+/** Gives the time back. The system throttles an app that fails to. */
+export function finishTask(taskId: string): void {
+  currentRun += 1;
+  BackgroundFetch.finish(taskId);
+}
+
+export async function runTask(
+  taskId: string,
+  check: () => Promise<void>,
+): Promise<void> {
+  currentRun += 1;
+  const run = currentRun;
+  try {
+    await check();
+  } catch {
+    // Nobody is watching, and the next period tries again.
+  }
+  if (run === currentRun) {
+    finishTask(taskId);
+  }
+}

@@ -1,0 +1,16 @@
+import { alerts } from './alerts';
+import { connected } from './connected';
+import { inFront } from './inFront';
+import { scheduler } from './scheduler';
+import { secrets } from './secrets';
+import { storage } from './storage';
+import type { Device } from './types';
+
+export const device: Device = {
+  storage,
+  secrets,
+  alerts,
+  scheduler,
+  connected,
+  inFront,
+};
