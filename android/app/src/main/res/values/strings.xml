@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BackupMonitor</string>
+    <string name="app_name">Backup Monitor</string>
 </resources>
