@@ -1,6 +1,5 @@
 import notifee, { EventType } from '@notifee/react-native';
 import type { Event, Notification } from '@notifee/react-native';
-import { Platform } from 'react-native';
 import type { Unsubscribe } from './types';
 
 const listeners = new Set<(serverId: string) => void>();
@@ -10,7 +9,7 @@ let alertsMade = 0;
 let isListening = false;
 
 /**
- * What an alert carries for its tap. Android can report one tap both as an
+ * What an alert carries for its tap. notifee can report one tap both as an
  * event and as the launch, and keys are reused, so each showing gets its own id.
  */
 export function tapData(serverId: string | null): Record<string, string> {
@@ -60,13 +59,11 @@ export function onOpen(listener: (serverId: string) => void): Unsubscribe {
   listenForTaps();
   listeners.add(listener);
   deliverWaitingTaps();
-  // iOS queues the launching tap as an event. Android may lose that event.
-  if (Platform.OS === 'android') {
-    notifee.getInitialNotification().then(
-      launch => reportTap(launch?.notification),
-      () => undefined,
-    );
-  }
+  // Android can lose the event of the tap that launched the app.
+  notifee.getInitialNotification().then(
+    launch => reportTap(launch?.notification),
+    () => undefined,
+  );
   return () => {
     listeners.delete(listener);
   };
