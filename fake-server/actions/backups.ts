@@ -1,0 +1,46 @@
+import type { Backup } from '../client';
+import { toUnixSeconds } from '../clock';
+import { type Fields, flag, toInt } from '../wire';
+import { type Call, REFUSED } from './call';
+import { visibleClients } from './clientList';
+
+const backupRow = (backup: Backup): Fields => ({
+  archived: 0,
+  backuptime: toUnixSeconds(backup.startedAt),
+  id: backup.id,
+  incremental: Number(backup.incremental),
+  letter: backup.volume || undefined,
+  size_bytes: backup.bytes,
+});
+
+export function backups(call: Call): Fields {
+  const { world, params, rights } = call;
+  if (rights.none('browse_backups')) {
+    return REFUSED;
+  }
+  if (params.sa !== 'backups') {
+    const clients = visibleClients(call, 'browse_backups').map(client => ({
+      id: client.id,
+      lastbackup: toUnixSeconds(client.backups.file[0]?.startedAt ?? 0),
+      name: client.name,
+    }));
+    return { clients };
+  }
+  const clientid = toInt(params.clientid);
+  if (!rights.covering('browse_backups')(clientid)) {
+    return { error: 2 };
+  }
+  const client = world.clients.find(clientid);
+  const isAdmin = rights.all('all');
+  return {
+    backup_images: (client?.backups.image ?? []).map(backupRow),
+    backups: (client?.backups.file ?? []).map((backup, index) => ({
+      ...backupRow(backup),
+      disable_delete: flag(index === 0 && !isAdmin),
+    })),
+    can_archive: isAdmin,
+    can_delete: isAdmin,
+    clientid,
+    clientname: client?.name ?? '',
+  };
+}

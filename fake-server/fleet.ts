@@ -1,0 +1,167 @@
+import type {
+  Client,
+  ClientOptions,
+  ClientRef,
+  UnregisteredClient,
+} from './client';
+import { DAY, HOUR, MINUTE } from './clock';
+import type { Intervals } from './intervals';
+import { Encoded } from './wire';
+import type { World } from './world';
+
+/** A client only reads as offline once it has been silent for this long. */
+const OFFLINE_AFTER = 5 * MINUTE;
+
+export class Fleet {
+  unregistered: UnregisteredClient[] = [];
+  private readonly byId = new Map<number, Client>();
+  private readonly encodedLists = new Map<string, Encoded>();
+  private sorted?: Client[];
+  private highestId = 0;
+  private readonly world: World;
+
+  constructor(world: World) {
+    this.world = world;
+  }
+
+  /** By default online, on Windows, with files 1 h and an image 1 d old. */
+  add(nameOrOptions: string | ClientOptions = {}): Client {
+    const options: ClientOptions =
+      typeof nameOrOptions === 'string'
+        ? { name: nameOrOptions }
+        : nameOrOptions;
+    const { clock, history } = this.world;
+    const {
+      id = this.highestId + 1,
+      os = 'windows',
+      imagesSupported = os === 'windows',
+      lastFileBackupAt = clock.ago(HOUR),
+      lastImageBackupAt = imagesSupported ? clock.ago(DAY) : null,
+      ...settings
+    } = options;
+    if (this.byId.has(id)) {
+      throw new Error(`The fake server already has a client ${id}`);
+    }
+    const client: Client = {
+      id,
+      name: `client-${id}`,
+      os,
+      ip: `192.0.2.${10 + (id % 240)}`,
+      group: '',
+      online: true,
+      lastSeenAt: clock.ago(OFFLINE_AFTER),
+      state: 0,
+      imagesSupported,
+      volumes: [os === 'windows' ? 'C:' : '/'],
+      noBackupPaths: false,
+      deletePending: false,
+      intervals: {},
+      intervalsFromClient: {},
+      raw: {},
+      backups: { file: [], image: [] },
+      lastRunEndedAt: 0,
+      ...settings,
+    };
+    this.byId.set(id, client);
+    this.highestId = Math.max(this.highestId, id);
+    this.forgetLists();
+    history.setLastBackup(client, 'image', lastImageBackupAt);
+    history.setLastBackup(client, 'file', lastFileBackupAt);
+    return client;
+  }
+
+  /** Setting a last-backup time erases the good backups made after it. */
+  update(ref: ClientRef, changes: Omit<ClientOptions, 'id'>): Client {
+    const { clock, history, jobs } = this.world;
+    const { lastFileBackupAt, lastImageBackupAt, ...settings } = changes;
+    const client = this.get(ref);
+    if (client.online && changes.online === false) {
+      client.lastSeenAt = clock.ago(OFFLINE_AFTER);
+      jobs.disconnect(client);
+    }
+    Object.assign(client, settings);
+    if (lastImageBackupAt !== undefined) {
+      history.setLastBackup(client, 'image', lastImageBackupAt);
+    }
+    if (lastFileBackupAt !== undefined) {
+      history.setLastBackup(client, 'file', lastFileBackupAt);
+    }
+    this.forgetLists();
+    return client;
+  }
+
+  /** Removes a client with its logs and jobs, or an unregistered row by name. */
+  remove(ref: ClientRef): void {
+    const others = this.unregistered.filter(row => row.name !== ref);
+    if (others.length < this.unregistered.length) {
+      this.unregistered = others;
+      return;
+    }
+    const client = this.get(ref);
+    this.world.jobs.killAll(client);
+    this.world.history.forget(client);
+    this.world.liveLog.forget(client);
+    this.byId.delete(client.id);
+    this.forgetLists();
+    // SQLite gives the highest id out again.
+    this.highestId = this.all().reduce((max, { id }) => Math.max(max, id), 0);
+  }
+
+  addUnregistered(
+    name: string,
+    options: Partial<UnregisteredClient> = {},
+  ): UnregisteredClient {
+    const ip = `192.0.2.${200 + (this.unregistered.length % 50)}`;
+    const row = { name, ip, online: true, state: 11, raw: {}, ...options };
+    this.unregistered.push(row);
+    return row;
+  }
+
+  find(id: number): Client | undefined {
+    return this.byId.get(id);
+  }
+
+  get(ref: ClientRef): Client {
+    const client =
+      typeof ref === 'string'
+        ? this.all().find(({ name }) => name === ref)
+        : this.find(typeof ref === 'number' ? ref : ref.id);
+    if (!client) {
+      const label = typeof ref === 'object' ? ref.name : ref;
+      throw new Error(`The fake server has no client "${label}"`);
+    }
+    return client;
+  }
+
+  /** In the server's order: by name, capitals first. */
+  all(): readonly Client[] {
+    this.sorted ??= Array.from(this.byId.values()).sort((a, b) =>
+      a.name < b.name ? -1 : 1,
+    );
+    return this.sorted;
+  }
+
+  isOnline(client: Client): boolean {
+    return client.online && !this.world.isReconnecting();
+  }
+
+  intervalsOf(client: Client | undefined): Intervals {
+    return {
+      ...this.world.intervals,
+      ...client?.intervalsFromClient,
+      ...client?.intervals,
+    };
+  }
+
+  /** Several replies repeat the whole fleet; encode each such list once. */
+  cachedList(key: string, build: () => unknown[]): Encoded {
+    const list = this.encodedLists.get(key) ?? new Encoded(build());
+    this.encodedLists.set(key, list);
+    return list;
+  }
+
+  forgetLists(): void {
+    this.sorted = undefined;
+    this.encodedLists.clear();
+  }
+}

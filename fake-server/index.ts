@@ -1,0 +1,18 @@
+export type { AccountOptions, Grants } from './accounts';
+export { SETTINGS_SECRETS } from './actions/settings';
+export type { Client, ClientOptions, ClientRef } from './client';
+export { DAY, HOUR, MINUTE, SECOND } from './clock';
+export type { RunOptions } from './history';
+export type { ArmedFault, Fault } from './http/faults';
+export type { RecordedRequest } from './http/requests';
+export type { BackupKind } from './intervals';
+export type { Job } from './jobs/job';
+export type { JobPlan } from './jobs/plan';
+export type { Outcome } from './logText';
+export { officeFleet } from './office';
+export { seededFleet, type SeededFleet } from './seeded';
+export {
+  type FakeServer,
+  type FakeServerOptions,
+  startFakeServer,
+} from './server';

@@ -1,0 +1,58 @@
+import type { Client } from '../client';
+import { MINUTE } from '../clock';
+import { noPathsError } from '../logText';
+import type { World } from '../world';
+import type { Job } from './job';
+import type { JobPlan } from './plan';
+
+const minuteOf = (time: number): number => Math.floor(time / MINUTE);
+
+/** The failure that a file backup runs into when its plan names no outcome. */
+export function naturalFailure(
+  world: World,
+  job: Job,
+  client: Client,
+): JobPlan {
+  if (!job.isFileBackup() || job.plan.outcome) {
+    return {};
+  }
+  if (client.noBackupPaths) {
+    return {
+      outcome: 'failed',
+      error: noPathsError(client),
+      polls: 0,
+      writesNoRow: job.scheduled || job.kind === 'incr_file',
+    };
+  }
+  const previous = client.backups.file[0];
+  if (
+    world.flags.sameMinuteFails &&
+    previous &&
+    minuteOf(previous.startedAt) === minuteOf(job.startedAt)
+  ) {
+    const folder = new Date(job.startedAt)
+      .toISOString()
+      .replace(/^..(..)-(..)-(..)T(..):(..).*/, '$1$2$3-$4$5');
+    return {
+      outcome: 'failed',
+      error: `Cannot create directory /media/backup/${client.name}/${folder} for backup (server error). File exists (code: 17)`,
+      endsAtOnce: true,
+    };
+  }
+  return {};
+}
+
+/** Sets up what a backup goes through before its transfer. */
+export function prepare(job: Job, client: Client): void {
+  const { plan } = job;
+  if (job.isFileBackup()) {
+    job.indexingPollsLeft = plan.indexingPolls;
+    job.willBeReplaced =
+      job.kind === 'incr_file' &&
+      (plan.replacedByFull ?? client.backups.file.length === 0);
+  } else if (job.kind === 'incr_image' || job.kind === 'full_image') {
+    const hasSystemVolumes =
+      job.volume === 'C:' && (plan.systemVolumes ?? true);
+    job.systemVolumesLeft = hasSystemVolumes ? ['SYSVOL', 'ESP'] : [];
+  }
+}

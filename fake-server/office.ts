@@ -1,0 +1,141 @@
+import type { Client, ClientOptions } from './client';
+import { DAY, HOUR, MINUTE } from './clock';
+import type { RunOptions } from './history';
+import { seededRandom } from './random';
+import type { World } from './world';
+
+const WEEK = 7 * DAY;
+const TWICE_A_DAY = 12 * HOUR;
+const OFF = { incr_file: '-18000', full_file: '-2592000' };
+const NO_IMAGES = { incr_image: '-604800', full_image: '-5184000' };
+
+interface Machine extends ClientOptions {
+  /** The age of its last good file backup; none if left out. */
+  filesAgo?: number;
+  imageAgo?: number;
+  /** How its last good file backup went. */
+  lastFiles?: RunOptions;
+}
+
+/** Adds a client with the week of runs that led up to its last backups. */
+function addMachine(server: World, machine: Machine): Client {
+  const { filesAgo, imageAgo, lastFiles, ...options } = machine;
+  const client = server.clients.add({
+    ...options,
+    lastFileBackupAt: null,
+    lastImageBackupAt: null,
+  });
+  const random = seededRandom(client.id);
+  const record = (ago: number, gigabytes: number, run: RunOptions): void => {
+    const bytes = Math.round(gigabytes * 1e9 * (0.4 + random()));
+    const durationMs = Math.round(MINUTE + bytes / 60_000);
+    const endedAt = server.clock.ago(ago);
+    server.history.record(client, { ...run, bytes, durationMs, endedAt });
+  };
+
+  if (filesAgo !== undefined) {
+    record(filesAgo + WEEK, 48, { kind: 'full_file' });
+    for (let back = WEEK - TWICE_A_DAY; back > 0; back -= TWICE_A_DAY) {
+      const outcome = random() < 0.1 ? 'warnings' : 'succeeded';
+      record(filesAgo + back - Math.round(random() * HOUR), 0.9, { outcome });
+    }
+    record(filesAgo, 0.9, lastFiles ?? {});
+  }
+  if (imageAgo !== undefined) {
+    client.volumes.forEach((volume, index) => {
+      const ago = imageAgo - index * 40 * MINUTE;
+      record(ago + WEEK, 110, { kind: 'full_image', volume });
+      record(ago, 6, { kind: 'incr_image', volume });
+    });
+  }
+  return client;
+}
+
+function addTroubled(server: World): void {
+  const { clock, history } = server;
+  const accounts = addMachine(server, {
+    name: 'accounts-pc',
+    filesAgo: 13 * HOUR,
+    imageAgo: 3 * DAY,
+  });
+  history.record(accounts, {
+    outcome: 'failed',
+    early: true,
+    endedAt: clock.ago(42 * MINUTE),
+    error:
+      'Cannot access path to backup: "D:\\Ledgers" Errorcode: 3 - The system cannot find the path specified.',
+  });
+
+  const warehouse = addMachine(server, {
+    name: 'warehouse-pc',
+    online: false,
+    lastSeenAt: clock.ago(6 * HOUR),
+    filesAgo: 18 * HOUR,
+    imageAgo: 5 * DAY,
+  });
+  history.record(warehouse, {
+    outcome: 'failed',
+    endedAt: clock.ago(6 * HOUR - 5 * MINUTE),
+    durationMs: 9 * MINUTE,
+  });
+
+  addMachine(server, {
+    name: 'sales-laptop',
+    online: false,
+    lastSeenAt: clock.ago(3 * HOUR),
+    filesAgo: 4 * HOUR,
+    imageAgo: 4 * DAY,
+  });
+  addMachine(server, {
+    name: 'meeting-room-pc',
+    filesAgo: 4 * DAY,
+    imageAgo: 6 * DAY,
+  });
+  addMachine(server, {
+    name: 'reception-pc',
+    filesAgo: 2 * HOUR,
+    imageAgo: 2 * DAY,
+    lastFiles: { outcome: 'issues', problems: 2 },
+  });
+}
+
+function addHealthy(server: World): void {
+  addMachine(server, { name: 'design-mac', os: 'osx', filesAgo: 95 * MINUTE });
+  addMachine(server, {
+    name: 'web-server',
+    os: 'linux',
+    filesAgo: 25 * MINUTE,
+    intervals: { incr_file: '21600@1-5/8-18;43200' },
+  });
+  addMachine(server, {
+    name: 'domain-controller',
+    volumes: ['C:', 'D:'],
+    filesAgo: 3 * HOUR,
+    imageAgo: 20 * HOUR,
+  });
+  addMachine(server, { name: 'kiosk-pc', imageAgo: 30 * HOUR, intervals: OFF });
+  addMachine(server, {
+    name: 'support-laptop',
+    filesAgo: 5 * HOUR,
+    intervals: NO_IMAGES,
+    lastFiles: { outcome: 'warnings', problems: 2 },
+  });
+}
+
+/** A small office with a week of history and one client in each state. */
+export function officeFleet(server: World): void {
+  server.intervals.incr_file = String(TWICE_A_DAY / 1000);
+  server.jobs.defaultPlan = { polls: 42, indexingPolls: 3, stopPolls: 2 };
+  addTroubled(server);
+  addHealthy(server);
+  server.clients.addUnregistered('new-laptop');
+
+  const fileServer = addMachine(server, {
+    name: 'file-server',
+    os: 'linux',
+    filesAgo: 11 * HOUR,
+  });
+  // A third done, with 40 minutes of polls to go.
+  const job = server.jobs.start(fileServer, 'full_file', { polls: 1800 });
+  job.advance(600).startedAt -= 20 * MINUTE;
+}

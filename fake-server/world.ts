@@ -1,0 +1,101 @@
+import { type AccountOptions, Accounts } from './accounts';
+import { Clock, SECOND } from './clock';
+import { Fleet } from './fleet';
+import { History } from './history';
+import { DEFAULT_INTERVALS, type Intervals } from './intervals';
+import { Jobs } from './jobs/jobs';
+import { LiveLog } from './liveLog';
+import { randomToken } from './random';
+import { Bans, Sessions } from './sessions';
+
+const RECONNECT_TIME = 31 * SECOND;
+
+export interface Flags {
+  noImages: boolean;
+  noFileBackups: boolean;
+  nospcStalled: boolean;
+  nospcFatal: boolean;
+  databaseError: boolean;
+  /** These three are reported by `status_check` only. */
+  dirError: boolean;
+  tmpdirError: boolean;
+  virusError: boolean;
+  ldapEnabled: boolean;
+  /** `login` says `upgrading_database`, and no other action exists yet. */
+  starting: boolean;
+  /** The server holds client installers, so `status` lists the fleet twice. */
+  clientDownloads: boolean;
+  /**
+   * A second file backup within one clock minute fails. The real server always
+   * does this; here it is off by default, as it ties results to the wall clock.
+   */
+  sameMinuteFails: boolean;
+  /** The version is in the page, only in the page's script, or not served. */
+  versionIn: 'page' | 'script' | 'nowhere';
+}
+
+export interface WorldOptions {
+  /** "2.4.x" and older get the 2.4 shapes, anything newer those of 2.5. */
+  version?: string;
+  /** An empty list leaves the server open to anyone. */
+  accounts?: AccountOptions[];
+  pbkdf2Rounds?: number;
+  flags?: Partial<Flags>;
+}
+
+/** Everything the server knows, apart from HTTP. */
+export class World {
+  readonly version: string;
+  readonly is25: boolean;
+  readonly identity = randomToken(20);
+  readonly flags: Flags;
+  /** What clients inherit. */
+  readonly intervals: Intervals = { ...DEFAULT_INTERVALS };
+  readonly clock = new Clock();
+  readonly accounts: Accounts;
+  readonly sessions = new Sessions(this.clock);
+  readonly bans = new Bans(this.clock);
+  readonly liveLog = new LiveLog(this.clock);
+  readonly clients: Fleet = new Fleet(this);
+  readonly history: History = new History(this);
+  readonly jobs: Jobs = new Jobs(this);
+  private reconnectedAt = -Infinity;
+
+  constructor(options: WorldOptions) {
+    this.version = (options.version ?? '2.5.33').replace('2.4.x', '2.4.15');
+    this.is25 = !/^2\.[0-4]\b/.test(this.version);
+    this.flags = {
+      noImages: false,
+      noFileBackups: false,
+      nospcStalled: false,
+      nospcFatal: false,
+      databaseError: false,
+      dirError: false,
+      tmpdirError: false,
+      virusError: false,
+      ldapEnabled: false,
+      starting: false,
+      clientDownloads: true,
+      sameMinuteFails: false,
+      versionIn: 'page',
+      ...options.flags,
+    };
+    this.accounts = new Accounts(options.pbkdf2Rounds ?? 10000);
+    for (const account of options.accounts ?? [{ username: 'admin' }]) {
+      this.accounts.add(account);
+    }
+  }
+
+  /** After a restart, every client reads as offline for a while. */
+  isReconnecting(): boolean {
+    return this.clock.now() < this.reconnectedAt;
+  }
+
+  restart(): void {
+    this.sessions.clear();
+    this.bans.clear();
+    this.jobs.restart();
+    this.liveLog.clear();
+    this.reconnectedAt = this.clock.now() + RECONNECT_TIME;
+  }
+}
