@@ -1,0 +1,73 @@
+import { _MD5, md5 } from '@noble/hashes/legacy.js';
+import { pbkdf2, pbkdf2Async } from '@noble/hashes/pbkdf2.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import type { PasswordEncoding } from '../types/server';
+
+export interface Challenge {
+  salt: string;
+  nonce: string;
+  rounds: number;
+}
+
+/** The slow step of the login. */
+export type Stretch = (
+  key: Uint8Array,
+  challenge: Challenge,
+) => Uint8Array | Promise<Uint8Array>;
+
+export const stretchAtOnce = (
+  key: Uint8Array,
+  { salt, rounds }: Challenge,
+): Uint8Array =>
+  pbkdf2(sha256, key, utf8ToBytes(salt), { c: rounds, dkLen: 32 });
+
+/** Yields to the screen through timers, which do not run in the background on Android. */
+export const stretchInSlices = (
+  key: Uint8Array,
+  { salt, rounds }: Challenge,
+): Promise<Uint8Array> =>
+  pbkdf2Async(sha256, key, utf8ToBytes(salt), { c: rounds, dkLen: 32 });
+
+/** MD5 of a message that is already padded. */
+class PrepaddedMd5 extends _MD5 {
+  stateBytes(): Uint8Array {
+    return new Uint8Array(Int32Array.from(this.get()).buffer);
+  }
+}
+
+/**
+ * The classic web page hashes UTF-16 units as if they were bytes, so a high byte
+ * spills into its neighbour, and even into MD5's padding.
+ */
+function classicMd5(text: string): Uint8Array {
+  /* eslint-disable no-bitwise */
+  const words = new Int32Array((((text.length + 8) >> 6) + 1) * 16);
+  for (let index = 0; index <= text.length; index++) {
+    const unit = index < text.length ? text.charCodeAt(index) : 0x80;
+    words[index >> 2] = (words[index >> 2] ?? 0) | (unit << (8 * (index % 4)));
+  }
+  /* eslint-enable no-bitwise */
+  words[words.length - 2] = text.length * 8;
+  return new PrepaddedMd5().update(new Uint8Array(words.buffer)).stateBytes();
+}
+
+/** Both encodings agree on ASCII, and every failed try counts towards a ban. */
+export const encodingsToTry = (password: string): PasswordEncoding[] =>
+  utf8ToBytes(password).length === password.length
+    ? ['classic']
+    : ['classic', 'utf8'];
+
+/** The value of the login's `password` field. */
+export async function answerChallenge(
+  password: string,
+  encoding: PasswordEncoding,
+  challenge: Challenge,
+  stretch: Stretch,
+): Promise<string> {
+  const salted = challenge.salt + password;
+  const key =
+    encoding === 'classic' ? classicMd5(salted) : md5(utf8ToBytes(salted));
+  const stretched = challenge.rounds > 0 ? await stretch(key, challenge) : key;
+  return bytesToHex(md5(utf8ToBytes(challenge.nonce + bytesToHex(stretched))));
+}

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { KINDS_OF, newestFirst } from '../../rules/kinds';
+import { END_OF_TIME } from '../../rules/time';
+import type { LogPage, LogRow } from '../../types/log';
+import {
+  isReply,
+  lenient,
+  listIn,
+  needed,
+  readFlag,
+  readId,
+  readNumber,
+  readText,
+  readTime,
+  type Reply,
+} from './fields';
+
+const PAGE_SIZE = 50;
+
+const rowSchema = z.object({
+  id: needed(readId),
+  name: needed(readText),
+  time: needed(value => readTime(value) || null),
+  errors: lenient(readNumber),
+  warnings: lenient(readNumber),
+  image: needed(readFlag),
+  incremental: lenient(readNumber),
+  restore: lenient(readFlag),
+});
+
+/** Rows carry a name and no id; this list is also the only word on whose logs may be read. */
+function idsByName(reply: Reply): Map<unknown, number> {
+  const ids = new Map<unknown, number>();
+  for (const client of listIn(reply, 'log_right_clients')) {
+    const id = isReply(client) ? readId(client.id) : null;
+    if (id !== null && isReply(client) && readText(client.name)) {
+      ids.set(client.name, id);
+    }
+  }
+  return ids;
+}
+
+export function readLogPage(reply: Reply): LogPage {
+  const ids = idsByName(reply);
+  const listed = listIn(reply, 'logs');
+  const rows: LogRow[] = [];
+  let incompleteUpTo = 0;
+
+  for (const value of listed) {
+    const row = rowSchema.safeParse(value).data;
+    const clientId = ids.get(row?.name);
+    if (!row || clientId === undefined) {
+      // It could be anyone's failure, so the page proves nothing from here down.
+      incompleteUpTo ||= rows.at(-1)?.time ?? END_OF_TIME;
+      continue;
+    }
+    const family = row.image ? 'image' : 'file';
+    rows.push({
+      id: row.id,
+      time: row.time,
+      clientId,
+      family,
+      kind: KINDS_OF[family][row.incremental ? 0 : 1],
+      restore: row.restore === true,
+      // An unreadable count must not pass for a clean run.
+      errors: row.errors ?? 1,
+      warnings: row.warnings ?? 0,
+    });
+  }
+
+  rows.sort(newestFirst);
+  if (listed.length >= PAGE_SIZE) {
+    incompleteUpTo ||= rows.at(-1)?.time ?? END_OF_TIME;
+  }
+  return { rows, incompleteUpTo, visibleIds: new Set(ids.values()) };
+}

@@ -1,0 +1,159 @@
+import { z } from 'zod';
+import type {
+  EarlyError,
+  LiveLog,
+  LogLevel,
+  LogLine,
+  RunOutcome,
+  RunSummary,
+} from '../../types/log';
+import {
+  isReply,
+  listIn,
+  needed,
+  readNumber,
+  readRows,
+  readText,
+  readTime,
+  readVolume,
+  type Reply,
+} from './fields';
+
+const LEVELS: Partial<Record<number, LogLevel>> = {
+  0: 'info',
+  1: 'warning',
+  2: 'error',
+};
+const MAX_LINE_LENGTH = 300;
+
+const LINE_START = /^(-?\d)-(\d+)-/;
+const RUN_START =
+  /^Starting (unscheduled|scheduled)?.*backup(?: of volume "(.*)")?/;
+const LOADING = /^Loading (?:file |file patch for )?"(.*)"/s;
+
+const isEarlyError = ({ message }: LogLine): boolean =>
+  message.startsWith('Backup had an early error');
+const isStop = ({ message, level }: LogLine): boolean =>
+  (level === 'warning' || level === 'error') &&
+  message.includes('admin stopped backup');
+
+/** Null when the log is gone or not this account's to read. */
+export function readLogLines(reply: Reply): LogLine[] | null {
+  if (!isReply(reply.log) || typeof reply.log.data !== 'string') {
+    return null;
+  }
+  const lines: LogLine[] = [];
+  for (const text of reply.log.data.split('\n')) {
+    const [prefix, level, time] = LINE_START.exec(text) ?? [];
+    const previous = lines.at(-1);
+    if (prefix) {
+      lines.push({
+        level: LEVELS[Number(level)] ?? 'debug',
+        time: readTime(time) ?? 0,
+        message: text.slice(prefix.length),
+      });
+    } else if (previous && text !== '') {
+      previous.message += `\n${text}`;
+    }
+  }
+  return lines;
+}
+
+/** The first error that names a cause, unlike the closing line. */
+function firstCause(lines: readonly LogLine[]): string | null {
+  const cause = lines.find(
+    line =>
+      line.level === 'error' &&
+      line.message !== 'Backup failed' &&
+      !isEarlyError(line) &&
+      !isStop(line),
+  );
+  return (
+    cause?.message.trim().replace(/\s+/g, ' ').slice(0, MAX_LINE_LENGTH) || null
+  );
+}
+
+function outcomeOf(lines: readonly LogLine[], errors: number): RunOutcome {
+  if (lines.some(({ message }) => message === 'Backup completed with issues')) {
+    return 'issues';
+  }
+  if (
+    errors === 0 ||
+    lines.some(({ message }) => message === 'Backup succeeded')
+  ) {
+    return 'succeeded';
+  }
+  return lines.some(isStop) ? 'stopped' : 'failed';
+}
+
+export function summariseRun(
+  lines: readonly LogLine[],
+  errors: number,
+): RunSummary {
+  const opening = lines.find(({ message }) => RUN_START.test(message));
+  const [, trigger, volume] = RUN_START.exec(opening?.message ?? '') ?? [];
+  const outcome = outcomeOf(lines, errors);
+  return {
+    outcome,
+    volume: readVolume(volume),
+    line:
+      outcome === 'failed' || outcome === 'issues' ? firstCause(lines) : null,
+    beganAt: lines[0]?.time || null,
+    scheduled: trigger === 'scheduled',
+  };
+}
+
+const liveLineSchema = z
+  .object({
+    id: needed(readNumber),
+    time: needed(readTime),
+    loglevel: needed(readNumber),
+    msg: needed(readText),
+  })
+  .transform(({ id, time, loglevel, msg }) => ({
+    id,
+    time,
+    level: LEVELS[loglevel] ?? 'debug',
+    message: msg,
+  }));
+
+/** A stop during indexing closes with the same line, and is not a failure. */
+function lastEarlyError(lines: readonly LogLine[]): EarlyError | null {
+  let found: EarlyError | null = null;
+  let run: LogLine[] = [];
+  for (const line of lines) {
+    if (RUN_START.test(line.message) && !line.message.includes('image')) {
+      run = [];
+    }
+    run.push(line);
+    if (isEarlyError(line)) {
+      found = run.some(isStop)
+        ? found
+        : { time: line.time, line: firstCause(run) };
+      run = [];
+    }
+  }
+  return found;
+}
+
+function currentFileIn(lines: readonly LogLine[]): string | null {
+  let file: string | null = null;
+  for (const { message } of lines) {
+    if (RUN_START.test(message)) {
+      file = null;
+    } else if (!message.endsWith('(metadata only)')) {
+      file = LOADING.exec(message)?.[1] ?? file;
+    }
+  }
+  return file;
+}
+
+export function readLiveLog(reply: Reply): LiveLog {
+  const lines = readRows(listIn(reply, 'logdata'), liveLineSchema).sort(
+    (a, b) => a.id - b.id,
+  );
+  return {
+    currentFile: currentFileIn(lines),
+    earlyError: lastEarlyError(lines),
+  };
+}

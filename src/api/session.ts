@@ -1,0 +1,202 @@
+import { coversAny } from '../rules/kinds';
+import { MINUTE } from '../rules/time';
+import { AppError, problemOf } from '../types/problem';
+import type { Grant, LostAccess, ServerAddress } from '../types/server';
+import { CallQueue } from './callQueue';
+import { logIn } from './login';
+import { stretchAtOnce, stretchInSlices, type Stretch } from './passwordHash';
+import { parseReply, type Reply } from './replies/fields';
+import { postAction, REQUEST_TIMEOUT, type Params } from './transport';
+
+const BAN_LENGTH = 10 * MINUTE;
+
+export interface SessionOptions {
+  address: ServerAddress;
+  username: string;
+  /** Null when it is not remembered; the session then ends when its token does. */
+  password: string | null;
+  grant: Grant;
+  onRenewed?: (grant: Grant) => Promise<void>;
+  onLost?: (reason: LostAccess) => void;
+}
+
+export interface CallOptions {
+  /** Goes ahead of waiting reads. */
+  urgent?: boolean;
+  /** Send it only under this login, because its ids mean nothing after a restart. */
+  onlyInLogin?: number;
+  /** Called whenever the call is on its way (true), or is known to have done nothing (false). */
+  onInFlight?: (inFlight: boolean) => void;
+}
+
+export const nextLoginId = (previous: number = 0): number =>
+  Math.max(previous + 1, Date.now());
+
+/** One account's conversation with one server. It owns the token. */
+export class Session {
+  /** Characters received so far, for callers that keep a budget. */
+  received = 0;
+  grant: Grant;
+
+  private readonly queue = new CallQueue();
+  private closed = false;
+  private bannedUntil = 0;
+  private deadline: number | null = null;
+  private finishHashNow: (() => void) | null = null;
+
+  constructor(private readonly options: SessionOptions) {
+    this.grant = options.grant;
+  }
+
+  call(
+    action: string,
+    params: Params,
+    options: CallOptions = {},
+  ): Promise<Reply> {
+    return this.queue.add(
+      () => this.run(action, params, options),
+      options.urgent,
+    );
+  }
+
+  /**
+   * With a deadline the session works without JavaScript timers: it hashes at once,
+   * even if the foreground began the login, and native timeouts end every call in time.
+   */
+  setDeadline(deadline: number | null): void {
+    this.deadline = deadline;
+    if (deadline !== null) {
+      this.finishHashNow?.();
+    }
+  }
+
+  /** Sends nothing more, and drops every reply still to come. */
+  close(): void {
+    this.closed = true;
+    this.queue.rejectWaiting(new AppError({ kind: 'signedOut' }));
+  }
+
+  /** Only the newest servers can end a session; the others answer with an error. */
+  logOut(): void {
+    this.close();
+    postAction(this.options.address, 'logout', { ses: this.grant.token }).catch(
+      () => {},
+    );
+  }
+
+  private async run(
+    action: string,
+    params: Params,
+    options: CallOptions,
+  ): Promise<Reply> {
+    if (Date.now() < this.bannedUntil) {
+      throw new AppError({ kind: 'banned' });
+    }
+    const isBound = options.onlyInLogin !== undefined;
+    if (isBound && options.onlyInLogin !== this.grant.loginId) {
+      throw new AppError({ kind: 'sessionExpired' });
+    }
+    let reply = await this.send(action, params, options);
+    if (!reply && (await this.hasExpired(action))) {
+      if (isBound) {
+        throw new AppError({ kind: 'sessionExpired' });
+      }
+      await this.renew();
+      reply = await this.send(action, params, options);
+    }
+    if (!reply) {
+      throw new AppError({ kind: 'noRight' });
+    }
+    return reply;
+  }
+
+  /** Null when the server turned the call away, for a dead session or a missing right alike. */
+  private async send(
+    action: string,
+    params: Params,
+    options: CallOptions,
+  ): Promise<Reply | null> {
+    options.onInFlight?.(true);
+    const text = await this.post(action, { ...params, ses: this.grant.token });
+    const isRefusedStart = text === '' && action === 'start_backup';
+    const reply = isRefusedStart
+      ? null
+      : parseReply(text, { kind: 'badReply' });
+    if (reply && reply.error !== 1 && reply.error !== true) {
+      return reply;
+    }
+    options.onInFlight?.(false);
+    return null;
+  }
+
+  /** A session that can still read the status is alive, so it is the right that is missing. */
+  private async hasExpired(refusedAction: string): Promise<boolean> {
+    return (
+      coversAny(this.grant.rights.status) &&
+      (refusedAction === 'status' ||
+        (await this.send('status', {}, {})) === null)
+    );
+  }
+
+  /** Calls wait in the queue meanwhile, so they all share this one login and its fate. */
+  private async renew(): Promise<void> {
+    const { username, password, onRenewed, onLost } = this.options;
+    try {
+      if (password === null && username !== '') {
+        throw new AppError({ kind: 'sessionExpired' });
+      }
+      const { grant } = await logIn({
+        post: (action, params) => this.post(action, params),
+        stretch: this.stretch,
+        usernames: [username],
+        password: password ?? '',
+        encodings: [this.grant.passwordEncoding],
+      });
+      this.grant = { ...grant, loginId: nextLoginId(this.grant.loginId) };
+    } catch (error) {
+      const { kind } = problemOf(error);
+      this.queue.rejectWaiting(error);
+      if (kind === 'banned') {
+        this.bannedUntil = Date.now() + BAN_LENGTH;
+      } else if (kind === 'wrongCredentials' || kind === 'sessionExpired') {
+        this.close();
+        onLost?.(kind === 'sessionExpired' ? 'expired' : 'refused');
+      }
+      throw error;
+    }
+    await onRenewed?.(this.grant);
+  }
+
+  private readonly stretch: Stretch = (key, challenge) =>
+    this.deadline !== null
+      ? stretchAtOnce(key, challenge)
+      : new Promise<Uint8Array>((resolve, reject) => {
+          this.finishHashNow = () => resolve(stretchAtOnce(key, challenge));
+          stretchInSlices(key, challenge).then(resolve, reject);
+        }).finally(() => {
+          this.finishHashNow = null;
+        });
+
+  private async post(action: string, params: Params): Promise<string> {
+    this.assertOpen();
+    const timeout = Math.min(
+      REQUEST_TIMEOUT,
+      (this.deadline ?? Infinity) - Date.now(),
+    );
+    const text = await postAction(
+      this.options.address,
+      action,
+      params,
+      timeout,
+    );
+    this.assertOpen();
+    this.received += text.length;
+    return text;
+  }
+
+  private assertOpen(): void {
+    if (this.closed) {
+      throw new AppError({ kind: 'signedOut' });
+    }
+  }
+}

@@ -1,0 +1,175 @@
+import type { StatusReply } from '../../api/replies/status';
+import type { ServerApi } from '../../api/serverApi';
+import { sameItems } from '../../rules/equality';
+import { MINUTE, SECOND } from '../../rules/time';
+import type { ClientReport } from '../../types/client';
+import type { BackupProcess } from '../../types/job';
+import type { LogPage } from '../../types/log';
+import { problemOf, type Problem } from '../../types/problem';
+import type { MonitorState } from '../monitorState';
+import { ClientView } from './clientView';
+import { Investigation } from './investigation';
+import type { Ledger } from './ledger';
+import { readNewestErrors } from './sweep';
+
+/** A status older than one late refresh says nothing of what runs now. */
+const STATUS_LIFE = 25 * SECOND;
+/** How long a verdict of Healthy outlives the last successful read of the logs. */
+const VERDICT_LIFE = 5 * MINUTE;
+
+export interface ClientMonitorHost {
+  api(): Promise<ServerApi>;
+  setState(change: Partial<MonitorState>): void;
+  onStatus(status: StatusReply): void;
+  save(): Promise<void>;
+}
+
+export interface RefreshOptions {
+  /** Also runs the server's storage check. */
+  manual?: boolean;
+  /** A status that signing in has just read. */
+  status?: StatusReply;
+}
+
+/** Refreshes one server's clients and publishes them as a sorted list. */
+export class ClientMonitor {
+  readonly investigation: Investigation;
+  /** The fleet's newest errors as of the last refresh. */
+  newestErrors: LogPage | null = null;
+
+  private readonly view = new ClientView();
+  private lastStatus: Pick<
+    StatusReply,
+    'processes' | 'hasStorageCheck'
+  > | null = null;
+  private misses = 0;
+  private refreshing = false;
+  private logsFailed = false;
+  /** What polls have shown since the last status. */
+  private backingUp: readonly number[] = [];
+  private readonly finished = new Set<number>();
+
+  constructor(
+    private readonly ledger: Ledger,
+    private readonly host: ClientMonitorHost,
+  ) {
+    this.investigation = new Investigation(ledger, () => this.publish());
+  }
+
+  /** Resolves to the reason if the status or the logs could not be read. */
+  async refresh(options: RefreshOptions): Promise<Problem | null> {
+    this.refreshing = true;
+    this.host.setState({ askingSince: Date.now() });
+    let api: ServerApi;
+    try {
+      api = await this.host.api();
+      this.acceptStatus(options.status ?? (await api.status()), api);
+    } catch (error) {
+      const problem = problemOf(error);
+      this.refreshing = false;
+      this.misses += 1;
+      this.host.setState({ problem, misses: this.misses, askingSince: null });
+      return problem;
+    }
+
+    const logsProblem = await this.readLogs(api).then(() => null, problemOf);
+    this.logsFailed = logsProblem !== null;
+    this.host.setState({ logsProblem, logsReadAt: this.ledger.logsReadAt });
+    // What these leave unread shows as Checking, and the next refresh goes on from there.
+    if (options.manual && this.lastStatus?.hasStorageCheck) {
+      await this.checkStorage(api).catch(() => {});
+    }
+    if (!logsProblem) {
+      await this.investigation.deepen(api).catch(() => {});
+    }
+    this.refreshing = false;
+    this.publish();
+    await this.host.save();
+    return logsProblem;
+  }
+
+  async readStatus(api: ServerApi): Promise<void> {
+    this.acceptStatus(await api.status(), api);
+  }
+
+  async examine(clientId: number): Promise<void> {
+    const report = this.ledger.reportOf(clientId);
+    if (report) {
+      await this.investigation.examine(await this.host.api(), report);
+      this.publish();
+    }
+  }
+
+  statusProcesses(): readonly BackupProcess[] | null {
+    const isFresh = Date.now() - this.ledger.fetchedAt <= STATUS_LIFE;
+    return (isFresh && this.lastStatus?.processes) || null;
+  }
+
+  /** Polls are more frequent than statuses, so they decide who is backing up. */
+  setBackingUp(clientIds: readonly number[]): void {
+    if (!sameItems(clientIds, this.backingUp)) {
+      this.backingUp = clientIds;
+      this.publish();
+    }
+  }
+
+  setFinished(clientIds: readonly number[]): void {
+    clientIds.forEach(id => this.finished.add(id));
+    this.publish();
+  }
+
+  publish(): void {
+    const { facts, fetchedAt, logsReadAt } = this.ledger;
+    const backingUp = new Set<number | null>(this.backingUp);
+    const activityOf = ({
+      id,
+      activity,
+    }: ClientReport): ClientReport['activity'] => {
+      if (backingUp.has(id)) {
+        return 'backup';
+      }
+      return activity === 'backup' && this.finished.has(id ?? 0)
+        ? null
+        : activity;
+    };
+    const logsOutdated =
+      fetchedAt - logsReadAt > VERDICT_LIFE &&
+      (this.logsFailed || !this.refreshing);
+    const clients = this.view.build(this.ledger, {
+      activityOf,
+      logsOutdated,
+      holdVerdicts: this.refreshing,
+    });
+    this.host.setState({ clients, facts, fetchedAt, logsReadAt });
+  }
+
+  private acceptStatus(status: StatusReply, api: ServerApi): void {
+    this.ledger.acceptStatus(status, Date.now());
+    this.lastStatus = {
+      processes: status.processes,
+      hasStorageCheck: status.hasStorageCheck,
+    };
+    this.finished.clear();
+    this.misses = 0;
+    this.host.setState({
+      problem: null,
+      misses: 0,
+      askingSince: null,
+      rights: api.rights,
+    });
+    this.publish();
+    this.host.onStatus(status);
+  }
+
+  private async readLogs(api: ServerApi): Promise<void> {
+    this.newestErrors = await readNewestErrors(api, this.ledger);
+    this.ledger.logsReadAt = Date.now();
+    this.publish();
+    await this.investigation.sweepFiles(api);
+  }
+
+  private async checkStorage(api: ServerApi): Promise<void> {
+    this.ledger.updateFacts({ storageFaults: await api.checkStorage() });
+    this.publish();
+  }
+}

@@ -1,0 +1,240 @@
+import { createStore } from 'zustand/vanilla';
+import { CallQueue } from '../api/callQueue';
+import { ServerApi } from '../api/serverApi';
+import type { Session } from '../api/session';
+import type { Device, Unsubscribe } from '../device/types';
+import { isActive } from '../rules/job';
+import { covers } from '../rules/kinds';
+import { SECOND } from '../rules/time';
+import type { BackupKind } from '../types/log';
+import { AppError, problemOf, type Problem } from '../types/problem';
+import { ClientMonitor, type RefreshOptions } from './clients/clientMonitor';
+import { Ledger } from './clients/ledger';
+import { JobList } from './jobs/jobList';
+import { JobTracker } from './jobs/jobTracker';
+import { INITIAL_MONITOR_STATE, type MonitorState } from './monitorState';
+import type { Documents } from './storage/documents';
+import { serverKey } from './storage/keys';
+import { Ticker } from './ticker';
+
+const REFRESH_PERIOD = 15 * SECOND;
+const POLL_PERIOD = 2 * SECOND;
+
+export interface MonitorOptions {
+  serverId: string;
+  device: Pick<Device, 'connected' | 'inFront'>;
+  documents: Documents;
+  openSession(): Promise<Session>;
+  onRefreshed(): void;
+}
+
+/** The only writer of one server's snapshot and jobs. Once closed, it is silent for good. */
+export class ServerMonitor {
+  readonly store = createStore<MonitorState>(() => INITIAL_MONITOR_STATE);
+  readonly clients: ClientMonitor;
+  readonly tracker: JobTracker;
+  closed = false;
+
+  private readonly ledger: Ledger;
+  private readonly jobs: JobList;
+  private readonly loaded: Promise<unknown>;
+  private readonly refreshes = new CallQueue();
+  private readonly refreshTicker = new Ticker(REFRESH_PERIOD, () =>
+    this.refresh(),
+  );
+  private readonly pollTicker = new Ticker(POLL_PERIOD, () =>
+    this.pollIfNeeded(),
+  );
+  private readonly subscriptions: Unsubscribe[];
+  private opening: Promise<Session> | null = null;
+  private session: Session | null = null;
+  private watchers = 0;
+  private polling = false;
+
+  constructor(private readonly options: MonitorOptions) {
+    const { serverId, documents, device } = options;
+    this.ledger = new Ledger(serverId, documents);
+    this.jobs = new JobList(documents, serverKey(serverId, 'jobs'), () =>
+      this.publishJobs(),
+    );
+    this.clients = new ClientMonitor(this.ledger, {
+      api: () => this.api(),
+      setState: change => this.setState(change),
+      save: () => this.save(),
+      onStatus: status => status.processes.length > 0 && this.noticeProcesses(),
+    });
+    this.tracker = new JobTracker(
+      {
+        ledger: this.ledger,
+        api: () => this.api(),
+        readStatus: api => this.clients.readStatus(api),
+        readLiveLog: (api, id) =>
+          this.clients.investigation.readLiveLog(api, id),
+        statusProcesses: () => this.clients.statusProcesses(),
+        onEnded: clientIds => {
+          this.clients.setFinished(clientIds);
+          this.refreshTicker.hurry();
+        },
+      },
+      this.jobs,
+    );
+    this.subscriptions = [
+      device.connected.subscribe(() => this.updatePolling()),
+      device.inFront.subscribe(inFront => {
+        if (inFront) {
+          this.session?.setDeadline(null);
+        }
+        this.updatePolling();
+      }),
+    ];
+    this.loaded = this.load();
+  }
+
+  /** Polls while anything watches, the app is in front and there is a network. */
+  watch(): Unsubscribe {
+    this.watchers += 1;
+    this.updatePolling();
+    return () => {
+      this.watchers -= 1;
+      this.updatePolling();
+    };
+  }
+
+  /** Resolves to the reason if the status or the logs could not be read. */
+  refresh(options: RefreshOptions = {}): Promise<Problem | null> {
+    this.refreshTicker.postpone();
+    return this.refreshes.add(async () => {
+      await this.loaded;
+      const problem = await this.clients.refresh(options);
+      if (!this.closed) {
+        this.options.onRefreshed();
+      }
+      return problem;
+    });
+  }
+
+  /** Runs work that must end by the deadline and cannot count on JavaScript timers. */
+  async inBackground<T>(deadline: number, work: () => Promise<T>): Promise<T> {
+    await this.api().catch(() => {});
+    this.session?.setDeadline(
+      this.options.device.inFront.current() ? null : deadline,
+    );
+    try {
+      return await work();
+    } finally {
+      this.session?.setDeadline(null);
+    }
+  }
+
+  async start(clientId: number, kind: BackupKind): Promise<void> {
+    try {
+      await this.tracker.start(clientId, kind);
+    } catch (error) {
+      if (problemOf(error).kind === 'mayNotStart') {
+        this.setState({ mayStart: false });
+      }
+      throw error;
+    }
+    this.pollTicker.hurry();
+    if (this.session && !covers(this.session.grant.rights.progress, clientId)) {
+      this.refreshTicker.hurry();
+    }
+  }
+
+  async api(): Promise<ServerApi> {
+    this.opening ??= this.options.openSession();
+    try {
+      this.session = await this.opening;
+    } catch (error) {
+      this.opening = null;
+      throw error;
+    }
+    if (this.closed) {
+      throw new AppError({ kind: 'signedOut' });
+    }
+    return new ServerApi(this.session);
+  }
+
+  close({ logOut }: { logOut: boolean } = { logOut: false }): void {
+    this.closed = true;
+    this.jobs.close();
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.updatePolling();
+    if (logOut) {
+      this.session?.logOut();
+    } else {
+      this.session?.close();
+    }
+  }
+
+  /** Nothing cached is shown before the keychain has had its say on the sign-in. */
+  private async load(): Promise<void> {
+    const [api] = await Promise.all([
+      this.api().catch(() => null),
+      this.ledger.load(),
+      this.jobs.load(),
+    ]);
+    this.setState({ rights: api?.rights ?? null });
+    this.publishJobs();
+    this.clients.publish();
+    this.pollTicker.hurry();
+  }
+
+  private async save(): Promise<void> {
+    if (!this.closed) {
+      this.setState({
+        unsaved: await this.ledger.save().then(
+          () => false,
+          () => true,
+        ),
+      });
+    }
+  }
+
+  private updatePolling(): void {
+    const { connected, inFront } = this.options.device;
+    const polling =
+      !this.closed &&
+      this.watchers > 0 &&
+      inFront.current() &&
+      connected.current();
+    if (polling === this.polling) {
+      return;
+    }
+    this.polling = polling;
+    if (polling) {
+      this.setState({ watchedSince: Date.now() });
+    } else {
+      void this.jobs.save(true);
+    }
+    this.pollTicker.setOn(polling);
+    this.refreshTicker.setOn(polling);
+  }
+
+  private noticeProcesses(): void {
+    const wasIdle = !this.tracker.needsPoll;
+    this.tracker.expectProcesses();
+    if (wasIdle) {
+      this.pollTicker.hurry();
+    }
+  }
+
+  private async pollIfNeeded(): Promise<void> {
+    if (this.tracker.needsPoll) {
+      await this.tracker.poll();
+    }
+  }
+
+  private publishJobs(): void {
+    this.setState({ jobs: this.jobs.all });
+    this.clients.setBackingUp(
+      this.jobs.all.filter(isActive).map(job => job.clientId),
+    );
+  }
+
+  private setState(change: Partial<MonitorState>): void {
+    if (!this.closed) {
+      this.store.setState(change);
+    }
+  }
+}

@@ -1,0 +1,140 @@
+import { z } from 'zod';
+import { CallQueue } from '../../api/callQueue';
+import type { AppStorage } from '../../device/types';
+import { AppError } from '../../types/problem';
+
+const FORMAT_VERSION = 1;
+/** At three bytes a character this stays under 1 MB; Android cannot read a 2 MB value. */
+const PART_LENGTH = 300_000;
+
+const headSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  data: z.unknown().optional(),
+  parts: z.number().int().positive().max(1000).optional(),
+});
+
+/** Something is stored under the key, but not anything that this release can read. */
+export class DamagedDocument extends Error {}
+
+const partKey = (key: string, index: number): string => `${key}#${index}`;
+
+function split(text: string): string[] {
+  const parts = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + PART_LENGTH;
+    // A cut inside a surrogate pair would not survive the trip through UTF-8.
+    if (/[\ud800-\udbff]/.test(text.charAt(end - 1))) {
+      end += 1;
+    }
+    parts.push(text.slice(start, end));
+    start = end;
+  }
+  return parts;
+}
+
+function toEntries(key: string, value: unknown): Record<string, string> {
+  const text = JSON.stringify(value);
+  if (text.length <= PART_LENGTH) {
+    return { [key]: `{"version":${FORMAT_VERSION},"data":${text}}` };
+  }
+  const parts = split(text);
+  return Object.fromEntries([
+    [key, JSON.stringify({ version: FORMAT_VERSION, parts: parts.length })],
+    ...parts.map((part, index) => [partKey(key, index), part]),
+  ]);
+}
+
+function decode<T>(text: string, schema: z.ZodType<T>): T {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    throw new DamagedDocument();
+  }
+}
+
+/** Versioned JSON values in app storage, validated on read and written in order. */
+export class Documents {
+  private readonly queue = new CallQueue();
+  /** What each document's entries hold, so that unchanged ones are not written again. */
+  private readonly known = new Map<string, Record<string, string | null>>();
+
+  constructor(private readonly storage: AppStorage) {}
+
+  /** Undefined when nothing is stored. */
+  read<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+    return this.inTurn(async () => {
+      const entries = await this.storage.read([key]);
+      const text = entries[key] ?? null;
+      if (text === null) {
+        return undefined;
+      }
+      const { data, parts } = decode(text, headSchema);
+      this.known.set(key, entries);
+      if (parts) {
+        const keys = Array.from({ length: parts }, (_, index) =>
+          partKey(key, index),
+        );
+        Object.assign(entries, await this.storage.read(keys));
+        return decode(keys.map(part => entries[part]).join(''), schema);
+      }
+      const parsed = schema.safeParse(data);
+      if (!parsed.success) {
+        throw new DamagedDocument();
+      }
+      return parsed.data;
+    });
+  }
+
+  /** For what can be made again: a damaged document counts as missing. */
+  readOrDiscard<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+    return this.read(key, schema).catch(error =>
+      error instanceof DamagedDocument ? undefined : Promise.reject(error),
+    );
+  }
+
+  /** Writes all of the documents or none. */
+  write(documents: Record<string, unknown>): Promise<void> {
+    return this.inTurn(async () => {
+      const updates = Object.entries(documents).map(([key, value]) => ({
+        key,
+        before: this.known.get(key) ?? {},
+        after: toEntries(key, value),
+      }));
+      const changed = updates.flatMap(({ before, after }) =>
+        Object.entries(after).filter(([name, text]) => before[name] !== text),
+      );
+      if (changed.length > 0) {
+        await this.storage.write(Object.fromEntries(changed));
+      }
+      updates.forEach(({ key, after }) => this.known.set(key, after));
+      const surplus = updates.flatMap(({ before, after }) =>
+        Object.keys(before).filter(name => !(name in after)),
+      );
+      if (surplus.length > 0) {
+        await this.storage.remove(surplus);
+      }
+    });
+  }
+
+  removeWhere(matches: (key: string) => boolean): Promise<void> {
+    return this.inTurn(async () => {
+      const keys = (await this.storage.keys()).filter(matches);
+      keys.forEach(key => this.known.delete(key));
+      if (keys.length > 0) {
+        await this.storage.remove(keys);
+      }
+    });
+  }
+
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    return this.queue
+      .add(work)
+      .catch(error =>
+        Promise.reject(
+          error instanceof DamagedDocument
+            ? error
+            : new AppError({ kind: 'storage' }),
+        ),
+      );
+  }
+}

@@ -1,0 +1,13 @@
+export const SERVERS_KEY = 'servers';
+export const SETTINGS_KEY = 'settings';
+export const HELD_ALERTS_KEY = 'heldAlerts';
+export const LAST_CHECK_KEY = 'lastCheck';
+
+type ServerDocument = 'clients' | 'history' | 'times' | 'jobs' | 'alerts';
+
+export const serverKey = (serverId: string, document: ServerDocument): string =>
+  `server/${serverId}/${document}`;
+
+/** The server that a key belongs to, if any. */
+export const ownerOf = (key: string): string | undefined =>
+  /^server\/([^/]+)\//.exec(key)?.[1];

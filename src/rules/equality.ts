@@ -1,0 +1,18 @@
+/** Shallow equality of two objects of one type, without allocating. */
+export function sameFields<T extends object>(
+  a: T | null,
+  b: T | null,
+): boolean {
+  if (a === b || a === null || b === null) {
+    return a === b;
+  }
+  for (const key in a) {
+    if (a[key] !== b[key]) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);

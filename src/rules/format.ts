@@ -1,0 +1,91 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { DAY, HOUR, MINUTE, SECOND } from './time';
+
+export const NO_VALUE = '—';
+
+export const countOf = (count: number, noun: string): string =>
+  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+
+export const capitalise = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
+export const joinParts = (
+  ...parts: (string | null | false | undefined)[]
+): string => parts.filter(Boolean).join(' · ');
+
+/** A time slightly ahead of `now` is a clock difference, not the future. */
+export function formatAgo(time: number, now: number): string {
+  return now - time < MINUTE
+    ? 'just now'
+    : formatDistanceStrict(time, now, {
+        addSuffix: true,
+        roundingMethod: 'floor',
+      }).replace(/minutes?/, 'min');
+}
+
+export const formatClock = (time: number): string => format(time, 'HH:mm');
+
+export const formatClockSeconds = (time: number): string =>
+  format(time, 'HH:mm:ss');
+
+export function formatMoment(time: number, now: number): string {
+  const days = differenceInCalendarDays(now, time);
+  if (days === 0 || days === 1) {
+    return `${days === 0 ? 'today' : 'yesterday'} ${formatClock(time)}`;
+  }
+  return format(
+    time,
+    Math.abs(days) > 300 ? 'd MMM yyyy HH:mm' : 'd MMM HH:mm',
+  );
+}
+
+/** HH:MM, with the day when it is not today. */
+export const formatDataTime = (time: number, now: number): string =>
+  formatMoment(time, now).replace('today ', '');
+
+export function formatDuration(ms: number): string {
+  if (ms < MINUTE - SECOND / 2) {
+    return `${Math.round(ms / SECOND)} s`;
+  }
+  const minutes = Math.round(ms / MINUTE);
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) {
+    return countOf(Math.round(ms / DAY), 'day');
+  }
+  return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function formatPeriod(ms: number): string {
+  if (ms > 0 && ms % DAY === 0) {
+    return ms === DAY ? 'day' : countOf(ms / DAY, 'day');
+  }
+  if (ms > 0 && ms % HOUR === 0) {
+    return ms === HOUR ? 'hour' : countOf(ms / HOUR, 'hour');
+  }
+  return formatDuration(ms);
+}
+
+const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB', 'PB'];
+
+/** In powers of 1,000. */
+export function formatBytes(bytes: number): string {
+  let value = bytes;
+  let unit = null;
+  for (const larger of BYTE_UNITS) {
+    if (value >= 999.95) {
+      value /= 1000;
+      unit = larger;
+    }
+  }
+  return unit ? `${value.toFixed(1)} ${unit}` : `${Math.round(bytes)} B`;
+}
+
+/** The figure in MB/s, without its unit. A trickle is not shown as a standstill. */
+export function formatMegabytes(bytesPerSecond: number): string {
+  const megabytes = bytesPerSecond / 1e6;
+  return megabytes > 0 && megabytes < 0.05 ? '< 0.1' : megabytes.toFixed(1);
+}

@@ -1,0 +1,33 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ServerDraft } from './server';
+
+export type Routes = {
+  ServerList: undefined;
+  ServerForm: { serverId?: string; suggested?: boolean };
+  Login: { serverId: string };
+  Settings: undefined;
+  Dashboard: { serverId: string };
+  ClientDetail: { serverId: string; clientKey: string };
+  Progress: { serverId: string; jobKey: string };
+  RunLog: { serverId: string; clientName: string; logId: number };
+};
+
+/** The routes that show one server's data, and so need its sign-in. */
+export type GuardedRoute = 'Dashboard' | 'ClientDetail' | 'Progress' | 'RunLog';
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+/** A ready-made server that the empty Server List offers. */
+export interface ServerSuggestion {
+  label: string;
+  draft: ServerDraft;
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,43 @@
+export type UnreachableCause =
+  'timeout' | 'unknownHost' | 'notTls' | 'noConnection';
+
+/** Everything that can go wrong. `rules/problemWords` puts each into words. */
+export type Problem =
+  | { kind: 'unreachable'; cause: UnreachableCause }
+  | { kind: 'redirect'; target: string | null }
+  | { kind: 'httpStatus'; status: number }
+  | { kind: 'wrongCredentials'; directory: boolean; outerSpace: boolean }
+  | { kind: 'serverMessage'; message: string }
+  | {
+      kind:
+        | 'certificate'
+        | 'notServer'
+        | 'badReply'
+        | 'tooLarge'
+        | 'tooManyRounds'
+        | 'starting'
+        | 'banned'
+        | 'passwordNeeded'
+        | 'sessionExpired'
+        | 'signedOut'
+        | 'noRight'
+        | 'mayNotStart'
+        | 'clientOffline'
+        | 'clientNotReady'
+        | 'alreadyRunning'
+        | 'cannotRun'
+        | 'startUnanswered'
+        | 'storage'
+        | 'unreadableServers'
+        | 'keychain'
+        | 'unexpected';
+    };
+
+export class AppError extends Error {
+  constructor(readonly problem: Problem) {
+    super(problem.kind);
+  }
+}
+
+export const problemOf = (error: unknown): Problem =>
+  error instanceof AppError ? error.problem : { kind: 'unexpected' };
