@@ -1,0 +1,157 @@
+import type {
+  AlertPermission,
+  AlertSink,
+  AppStorage,
+  Device,
+  QuietSummary,
+  Scheduler,
+  SecretStore,
+  Signal,
+} from './types';
+
+export interface MemoryStorage extends AppStorage {
+  values: Map<string, string>;
+}
+
+export interface MemorySecrets extends SecretStore {
+  values: Map<string, string>;
+}
+
+export type RecordedAlert = Omit<QuietSummary, 'at'>;
+
+export interface MemoryAlerts extends AlertSink {
+  /** Every `notify` call, in order. */
+  sent: RecordedAlert[];
+  /** The summaries that are waiting, by key. */
+  summaries: Map<string, QuietSummary>;
+  allowed: AlertPermission;
+  /** What the user answers when `allowed` is 'notAsked'. */
+  answer: AlertPermission;
+  settingsOpened: number;
+  tap(serverId: string): void;
+}
+
+export interface MemoryScheduler extends Scheduler {
+  minutes: number | null;
+  /** The check last handed over. Nothing runs it but its caller. */
+  check: (() => Promise<void>) | null;
+}
+
+export interface MemorySignal extends Signal {
+  set(value: boolean): void;
+}
+
+export interface MemoryDevice extends Device {
+  storage: MemoryStorage;
+  secrets: MemorySecrets;
+  alerts: MemoryAlerts;
+  scheduler: MemoryScheduler;
+  connected: MemorySignal;
+  inFront: MemorySignal;
+}
+
+function createMemoryStorage(): MemoryStorage {
+  const values = new Map<string, string>();
+  return {
+    values,
+    read: async keys =>
+      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    write: async entries =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    remove: async keys => keys.forEach(key => values.delete(key)),
+    keys: async () => [...values.keys()],
+  };
+}
+
+export function createMemorySecrets(): MemorySecrets {
+  const values = new Map<string, string>();
+  return {
+    values,
+    read: async serverId => values.get(serverId) ?? null,
+    async write(serverId, secret) {
+      values.set(serverId, secret);
+    },
+    async remove(serverId) {
+      values.delete(serverId);
+    },
+    serverIds: async () => [...values.keys()],
+  };
+}
+
+function createMemoryAlerts(): MemoryAlerts {
+  const listeners = new Set<(serverId: string) => void>();
+  const alerts: MemoryAlerts = {
+    sent: [],
+    summaries: new Map(),
+    allowed: 'granted',
+    answer: 'granted',
+    settingsOpened: 0,
+    tap: serverId => listeners.forEach(listener => listener(serverId)),
+    async notify(title, body, key, serverId) {
+      alerts.sent.push({ title, body, key, serverId });
+    },
+    async scheduleSummary(summary) {
+      alerts.summaries.set(summary.key, summary);
+    },
+    async cancelSummary(key) {
+      alerts.summaries.delete(key);
+    },
+    permission: async () => alerts.allowed,
+    async requestPermission() {
+      if (alerts.allowed === 'notAsked') {
+        alerts.allowed = alerts.answer;
+      }
+      return alerts.allowed;
+    },
+    async openSystemSettings() {
+      alerts.settingsOpened++;
+    },
+    onOpen(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+  return alerts;
+}
+
+function createMemoryScheduler(): MemoryScheduler {
+  const scheduler: MemoryScheduler = {
+    minutes: null,
+    check: null,
+    async repeat(minutes, check) {
+      scheduler.minutes = minutes;
+      scheduler.check = check;
+    },
+  };
+  return scheduler;
+}
+
+export function createMemorySignal(initial: boolean): MemorySignal {
+  const listeners = new Set<(value: boolean) => void>();
+  let current = initial;
+  return {
+    current: () => current,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    set(value) {
+      if (value !== current) {
+        current = value;
+        listeners.forEach(listener => listener(value));
+      }
+    },
+  };
+}
+
+/** A device that needs no React Native, for tests and benchmarks. */
+export function createMemoryDevice(): MemoryDevice {
+  return {
+    storage: createMemoryStorage(),
+    secrets: createMemorySecrets(),
+    alerts: createMemoryAlerts(),
+    scheduler: createMemoryScheduler(),
+    connected: createMemorySignal(true),
+    inFront: createMemorySignal(true),
+  };
+}

@@ -1,0 +1,7 @@
+export { appState } from './appState';
+export { asyncStorage } from './asyncStorage';
+export { backgroundFetch } from './backgroundFetch';
+export { keychain } from './keychain';
+export { netInfo } from './netInfo';
+export { network } from './networking';
+export { notifications } from './notifications';

@@ -1,0 +1,64 @@
+// Only native modules are replaced; the libraries' own JavaScript runs. Nothing
+// here loads React Native, so tests of plain logic do not pay for it.
+import { randomBytes } from 'node:crypto';
+import * as standIns from './native';
+import { appStateModule } from './native/appState';
+import { createAsyncStorage } from './native/asyncStorage';
+import {
+  backgroundFetchModule,
+  registerHeadlessTask,
+} from './native/backgroundFetch';
+import { keychainModule } from './native/keychain';
+import { netInfoModule } from './native/netInfo';
+import { networkingModule, refuseUnlessLoopback } from './native/networking';
+import { notifeeModule } from './native/notifications';
+
+// The stand-ins are captured here, so their contents outlive
+// jest.resetModules() as a phone's outlive a restart of the app.
+const nativeModules =
+  require('react-native/Libraries/BatchedBridge/NativeModules').default;
+Object.assign(nativeModules, {
+  AppState: appStateModule,
+  Networking: networkingModule,
+  NotifeeApiModule: notifeeModule,
+  RNBackgroundFetch: backgroundFetchModule,
+  RNCNetInfo: netInfoModule,
+  RNKeychainManager: keychainModule,
+  RNGetRandomValues: {
+    getRandomBase64: (length: number) => randomBytes(length).toString('base64'),
+  },
+});
+
+jest.doMock('react-native/Libraries/BatchedBridge/NativeModules', () => ({
+  __esModule: true,
+  default: nativeModules,
+}));
+jest.dontMock('react-native/Libraries/AppState/AppState');
+jest.doMock('react-native/Libraries/ReactNative/AppRegistryImpl', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/AppRegistryImpl'),
+  registerHeadlessTask,
+}));
+jest.doMock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage,
+}));
+jest.doMock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// axios takes its XHR adapter, as on a phone, whenever this global exists.
+Object.defineProperty(globalThis, 'XMLHttpRequest', {
+  configurable: true,
+  get: () => require('react-native/Libraries/Network/XMLHttpRequest').default,
+});
+
+// Tests may use fetch themselves, but nothing may leave this machine.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = async (input, init) => {
+  refuseUnlessLoopback(input instanceof Request ? input.url : String(input));
+  return nodeFetch(input, init);
+};
+
+// Not after each test: its app would still be mounted, and would hear of it.
+beforeEach(() => Object.values(standIns).forEach(standIn => standIn.reset()));
+afterAll(() => standIns.network.reset());
