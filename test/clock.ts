@@ -82,7 +82,7 @@ export async function complete<T>(
   withinMs = DEFAULT_PATIENCE_MS,
 ): Promise<T> {
   let ended = false;
-  const end = (): void => void (ended = true);
+  const end = (): boolean => (ended = true);
   work.then(end, end);
   await runClock(withinMs, () => ended);
   if (!ended) {

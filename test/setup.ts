@@ -1,5 +1,6 @@
 // Only native modules are replaced; the libraries' own JavaScript runs. Nothing
 // here loads React Native, so tests of plain logic do not pay for it.
+/* eslint-disable @react-native/no-deep-imports -- the native seams have no public names */
 import { randomBytes } from 'node:crypto';
 import * as standIns from './native';
 import { appStateModule } from './native/appState';
@@ -45,6 +46,17 @@ jest.doMock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Paper's menu stays hidden until its anchor has been measured.
+jest.doMock('@react-native/jest-preset/jest/MockNativeMethods', () => ({
+  __esModule: true,
+  default: {
+    ...jest.requireActual('@react-native/jest-preset/jest/MockNativeMethods')
+      .default,
+    measureInWindow: (report: (...frame: number[]) => void) =>
+      report(0, 0, 100, 44),
+  },
+}));
 
 // axios takes its XHR adapter, as on a phone, whenever this global exists.
 Object.defineProperty(globalThis, 'XMLHttpRequest', {

@@ -1,0 +1,2 @@
+export { assertAccessible } from './accessibility';
+export { openApp, SIZES } from './openApp';

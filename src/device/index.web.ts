@@ -1,0 +1,26 @@
+import { alerts } from './alerts.web';
+import { createMemorySecrets, createMemorySignal } from './memory';
+import { scheduler } from './scheduler.web';
+import { storage } from './storage.web';
+import type { Device, Signal } from './types';
+
+function pageSignal(read: () => boolean, events: string[]): Signal {
+  const signal = createMemorySignal(read());
+  events.forEach(event =>
+    window.addEventListener(event, () => signal.set(read()), { capture: true }),
+  );
+  return signal;
+}
+
+export const device: Device = {
+  storage,
+  // A browser has no keychain, so a reload forgets every password.
+  secrets: createMemorySecrets(),
+  alerts,
+  scheduler,
+  connected: pageSignal(() => navigator.onLine, ['online', 'offline']),
+  inFront: pageSignal(
+    () => document.visibilityState === 'visible',
+    ['visibilitychange'],
+  ),
+};

@@ -1,0 +1,23 @@
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import { http } from '../src/api/http';
+import { device } from '../src/device/index.web';
+import { createCore } from '../src/monitor/core';
+import { forwardingAdapter } from './forwarder/adapter';
+import { SUGGESTION_PATH, type Suggestion } from './suggestion';
+
+async function start(root: HTMLElement): Promise<void> {
+  http.defaults.adapter = forwardingAdapter(window.location.origin);
+  const [suggestion] = await Promise.all([
+    fetch(SUGGESTION_PATH).then((response): Promise<Suggestion | null> =>
+      response.json(),
+    ),
+    // A phone has its fonts before the first frame.
+    ...[...document.fonts].map(font => font.load()),
+  ]);
+  createRoot(root).render(
+    <App core={createCore(device)} suggestion={suggestion ?? undefined} />,
+  );
+}
+
+void start(document.getElementById('root') as HTMLElement);

@@ -1,0 +1,15 @@
+export const SUGGESTION_PATH = '/suggestion.json';
+
+/** A server that the empty Server List offers to fill the form with. */
+export interface Suggestion {
+  label: string;
+  draft: {
+    name: string;
+    scheme: 'http' | 'https';
+    host: string;
+    port: string;
+    path: string;
+    username: string;
+    password: string;
+  };
+}
