@@ -158,7 +158,7 @@ export function subtitleOf(report: ClientReport, now: number): string {
 
 export function describeInterval(interval: Interval): string {
   if (interval === null || interval === 'off') {
-    return interval ? 'Off' : NO_VALUE;
+    return interval ?? NO_VALUE;
   }
-  return `Every ${formatPeriod(interval.usual)}${interval.varies ? ', varies' : ''}`;
+  return `every ${formatPeriod(interval.usual)}${interval.varies ? ', varies' : ''}`;
 }

@@ -60,20 +60,30 @@ export const OUTCOME_NOTES: Partial<Record<JobOutcome, string>> = {
   unknown: 'No log of this run can be read. The server may have restarted.',
 };
 
-export const START_BLOCK_WORDS: Record<StartBlock, string> = {
-  noNetwork: 'No network: backups cannot be started.',
-  noRight: describeProblem({ kind: 'mayNotStart' }),
-  filesOff: 'File backups are off on the server.',
-  imagesOff: 'Image backups are off on the server.',
-  unsupported: 'This client cannot make image backups.',
-  running: describeProblem({ kind: 'alreadyRunning' }),
-  requested: 'A backup of this kind is already requested.',
-};
+export function startBlockWords(block: StartBlock, kind: BackupKind): string {
+  switch (block) {
+    case 'noNetwork':
+      return 'No network: backups cannot be started.';
+    case 'noRight':
+      return describeProblem({ kind: 'mayNotStart' });
+    case 'filesOff':
+      return 'File backups are off on the server.';
+    case 'imagesOff':
+      return 'Image backups are off on the server.';
+    case 'unsupported':
+      return 'This client cannot make image backups.';
+    case 'running':
+    case 'requested':
+      return `${backupTitle(kind)} is already ${block}.`;
+  }
+}
 
-export const STOP_BLOCK_WORDS: Record<StopBlock, string> = {
+export const STOP_BLOCK_WORDS: Record<
+  Exclude<StopBlock, 'notStarted'>,
+  string
+> = {
   noNetwork: 'No network: the backup cannot be stopped.',
   noRight: 'This account may not stop this backup.',
-  notStarted: 'A backup cannot be stopped until it starts.',
 };
 
 export const outcomeWord = (outcome: JobOutcome, warnings: number): string =>

@@ -1,5 +1,10 @@
 import type { Problem, UnreachableCause } from '../types/problem';
-import type { ServerAddress, ServerFault, TestResult } from '../types/server';
+import type {
+  LostAccess,
+  ServerAddress,
+  ServerFault,
+  TestResult,
+} from '../types/server';
 import { DEFAULT_PORT } from './address';
 
 export const TEST_RESULT_TITLES: Record<TestResult, string> = {
@@ -37,6 +42,21 @@ export const FAULT_WORDS: Record<
   virusScanner: {
     title: 'A virus scanner is interfering',
     detail: "Exclude the server's backup and temporary folders from scanning.",
+  },
+};
+
+export const LOST_ACCESS_WORDS: Record<
+  LostAccess,
+  { title: string; detail: string }
+> = {
+  expired: {
+    title: 'Session expired',
+    detail: 'No password is stored to renew it. Enter it again.',
+  },
+  refused: {
+    title: 'Password refused',
+    detail:
+      'The server no longer accepts the stored password. It may have been changed.',
   },
 };
 

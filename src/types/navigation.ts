@@ -6,14 +6,12 @@ export type Routes = {
   ServerForm: { serverId?: string; suggested?: boolean };
   Login: { serverId: string };
   Settings: undefined;
-  Dashboard: { serverId: string };
+  /** `clientKey` is the client shown beside the list on a wide screen. */
+  Dashboard: { serverId: string; clientKey?: string };
   ClientDetail: { serverId: string; clientKey: string };
   Progress: { serverId: string; jobKey: string };
   RunLog: { serverId: string; clientName: string; logId: number };
 };
-
-/** The routes that show one server's data, and so need its sign-in. */
-export type GuardedRoute = 'Dashboard' | 'ClientDetail' | 'Progress' | 'RunLog';
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,

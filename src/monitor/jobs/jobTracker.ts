@@ -31,7 +31,7 @@ type Arrival = ReturnType<typeof groupIntoJobs>[number];
 /** Starts, stops and follows one server's backups. Polls and starts never overlap. */
 export class JobTracker {
   /** What is on screen: each entry is one view of a client, or of a job's current file. */
-  readonly openClients = new Set<{ clientId: number }>();
+  readonly openClients = new Set<{ clientId: number | null }>();
   readonly openJobs = new Set<{ jobKey: string }>();
 
   private readonly turns = new CallQueue();

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { lastBackupWord } from '../../rules/clientWords';
+import { SLOW_TICK, useClockValue } from '../../store/clock';
+import { useClockOffset } from '../../store/monitor';
+import type { Client } from '../../types/client';
+import type { Family } from '../../types/log';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { FAMILY_ICONS } from './looks';
+
+const LABELS = { file: 'Files', image: 'Image' };
+
+/** When one family last succeeded, as a client's row shows it. */
+export function LastBackup({
+  client,
+  family,
+}: {
+  client: Client;
+  family: Family;
+}): ReactElement {
+  const offset = useClockOffset();
+  const when = useClockValue(SLOW_TICK, now =>
+    lastBackupWord(client, family, now + offset),
+  );
+  const isOverdue = client[family].schedule === 'overdue';
+  return (
+    <View style={styles.line} testID={`last-${family}`}>
+      <Icon
+        name={isOverdue ? 'clock' : FAMILY_ICONS[family]}
+        tone={isOverdue ? 'warning' : 'quiet'}
+        size={12}
+      />
+      <AppText variant="caption" tone="quiet">
+        {LABELS[family]}
+      </AppText>
+      <AppText
+        variant="caption"
+        tone={isOverdue ? 'warning' : 'text'}
+        aria-label={isOverdue ? `${when}, overdue` : undefined}
+      >
+        {when}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexGrow: 1,
+    minWidth: '46%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KIND_WORDS, startBlockWords } from '../../rules/jobWords';
+import { FAMILIES, KINDS_OF } from '../../rules/kinds';
+import { useStartBlocks } from '../../store/jobs';
+import type { ClientReport } from '../../types/client';
+import { AppText } from '../ui/AppText';
+import { PillButton } from '../ui/PillButton';
+import { layout } from '../ui/surfaces';
+import { useStartFlow } from './useStartFlow';
+
+/** The width that the longest label needs with its icon; below it the buttons stack. */
+const BUTTON_WIDTH = 164;
+
+const KINDS = FAMILIES.flatMap(family => KINDS_OF[family]);
+
+export function StartButtons({
+  report,
+}: {
+  report: ClientReport;
+}): ReactElement {
+  const blockOf = useStartBlocks(report);
+  const { ask, dialog } = useStartFlow(report);
+  const { fontScale } = useWindowDimensions();
+  const buttons = KINDS.map(kind => {
+    const block = blockOf(kind);
+    return { kind, reason: block ? startBlockWords(block, kind) : undefined };
+  });
+  return (
+    <View style={styles.block}>
+      <View style={layout.wrap}>
+        {buttons.map(({ kind, reason }) => (
+          <PillButton
+            key={kind}
+            label={KIND_WORDS[kind]}
+            icon="play"
+            disabled={reason !== undefined}
+            hint={reason}
+            onPress={() => ask(kind)}
+            style={[styles.half, { minWidth: BUTTON_WIDTH * fontScale }]}
+          />
+        ))}
+      </View>
+      {[...new Set(buttons.map(({ reason }) => reason))].map(
+        reason =>
+          reason && (
+            <AppText key={reason} variant="caption" tone="quiet">
+              {reason}
+            </AppText>
+          ),
+      )}
+      {dialog}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: 8 },
+  half: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 6 },
+});

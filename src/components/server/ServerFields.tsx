@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../theme/metrics';
+import type { ServerDraft, ServerInput } from '../../types/server';
+import { Banner } from '../ui/Banner';
+import { Field } from '../ui/Field';
+import { Segmented } from '../ui/Segmented';
+
+const SCHEMES = [
+  { value: 'https', label: 'HTTPS', testID: 'scheme-https' },
+  { value: 'http', label: 'HTTP', testID: 'scheme-http' },
+] as const;
+
+interface Props {
+  form: UseFormReturn<ServerDraft, unknown, ServerInput>;
+  /** Says what an empty password field means. */
+  passwordHint?: string;
+  onHostEntered: () => void;
+  onSubmit: () => void;
+}
+
+export function ServerFields({
+  form,
+  passwordHint,
+  onHostEntered,
+  onSubmit,
+}: Props): ReactElement {
+  const { control, setValue, setFocus } = form;
+  const scheme = useWatch({ control, name: 'scheme' });
+  const leadsTo = (next: keyof ServerDraft): object => ({
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(next),
+  });
+  return (
+    <>
+      <Field
+        control={control}
+        name="name"
+        label="Display name"
+        icon="tag"
+        placeholder="Office server"
+        autoCapitalize="sentences"
+        {...leadsTo('host')}
+      />
+      <Field
+        control={control}
+        name="host"
+        label="Host"
+        icon="server"
+        placeholder="Host name, IP address or link"
+        inputMode="url"
+        onBlur={onHostEntered}
+        {...leadsTo('port')}
+      />
+      <Segmented
+        label="Scheme"
+        options={SCHEMES}
+        value={scheme}
+        onChange={value => setValue('scheme', value, { shouldDirty: true })}
+      />
+      {scheme === 'http' && (
+        <Banner
+          icon="lock-open"
+          tone="warning"
+          title="HTTP is not encrypted"
+          detail="Others on the network can read this traffic and take over the session. Use it only on a network or VPN that you trust."
+        />
+      )}
+      <View style={styles.pair}>
+        <View style={styles.port}>
+          <Field
+            control={control}
+            name="port"
+            label="Port"
+            icon="hashtag"
+            inputMode="numeric"
+            {...leadsTo('username')}
+          />
+        </View>
+        <View style={styles.path}>
+          <Field
+            control={control}
+            name="path"
+            label="Path (optional)"
+            icon="folder"
+            inputMode="url"
+            {...leadsTo('username')}
+          />
+        </View>
+      </View>
+      <Field
+        control={control}
+        name="username"
+        label="Username"
+        icon="user"
+        autoComplete="username"
+        {...leadsTo('password')}
+      />
+      <Field
+        control={control}
+        name="password"
+        label="Password"
+        icon="lock"
+        secret
+        placeholder={passwordHint}
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  port: { flexGrow: 2, flexBasis: 124 },
+  path: { flexGrow: 3, flexBasis: 150 },
+});

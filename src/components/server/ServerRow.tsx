@@ -1,0 +1,121 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { formatAddress } from '../../rules/address';
+import { formatAgo, joinParts } from '../../rules/format';
+import { TEST_RESULT_TITLES } from '../../rules/problemWords';
+import { SLOW_TICK, useClockValue } from '../../store/clock';
+import type { ServerProfile } from '../../types/server';
+import { AppText } from '../ui/AppText';
+import { PillButton } from '../ui/PillButton';
+import { PopupMenu } from '../ui/PopupMenu';
+import { RoundButton } from '../ui/RoundButton';
+import { layout, useCardStyle } from '../ui/surfaces';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  profile: ServerProfile;
+  onOpen: () => void;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+function lastConnection(profile: ServerProfile, now: number): string {
+  const { access, lastTestResult, lastTestAt, serverVersion } = profile;
+  if (access !== 'signedIn') {
+    return joinParts(
+      access === 'signedOut' ? 'Signed out' : 'Sign-in needed',
+      'alerts paused',
+    );
+  }
+  // "Success" beside a server's name would read as a word about its backups.
+  return lastTestResult === 'ok'
+    ? joinParts(
+        `Connected ${formatAgo(lastTestAt, now)}`,
+        `UrBackup ${serverVersion}`,
+      )
+    : joinParts(TEST_RESULT_TITLES[lastTestResult], formatAgo(lastTestAt, now));
+}
+
+export function ServerRow({
+  profile,
+  onOpen,
+  onEdit,
+  onDelete,
+}: Props): ReactElement {
+  const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
+  const connection = useClockValue(SLOW_TICK, now =>
+    lastConnection(profile, now),
+  );
+  const resultTone = profile.lastTestResult === 'ok' ? 'quiet' : 'failed';
+
+  const closeAnd = (action: () => void) => (): void => {
+    swipeable.current?.close();
+    action();
+  };
+  const renderActions = (): ReactElement => (
+    <View aria-hidden style={[layout.row, styles.actions]}>
+      <PillButton
+        label="Edit"
+        variant="outline"
+        onPress={closeAnd(onEdit)}
+        testID="swipe-edit"
+      />
+      <PillButton
+        label="Delete"
+        variant="danger"
+        onPress={closeAnd(onDelete)}
+        testID="swipe-delete"
+      />
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      renderRightActions={renderActions}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
+    >
+      <View style={[useCardStyle(), layout.row]}>
+        {/* With a mouse, the release that ends a swipe is also a press. */}
+        <Touchable
+          onPress={() => !isSwiped.current && onOpen()}
+          style={layout.fill}
+          testID="server-row"
+        >
+          <AppText variant="title">{profile.name}</AppText>
+          <AppText variant="caption" numberOfLines={2}>
+            {formatAddress(profile)}
+          </AppText>
+          <AppText
+            variant="caption"
+            tone={profile.access === 'signedIn' ? resultTone : 'warning'}
+          >
+            {connection}
+          </AppText>
+        </Touchable>
+        <PopupMenu
+          entries={[
+            { label: 'Edit', icon: 'pen', onPress: onEdit },
+            { label: 'Delete', icon: 'trash', onPress: onDelete },
+          ]}
+          renderButton={open => (
+            <RoundButton
+              bare
+              icon="ellipsis-vertical"
+              label={`Options for ${profile.name}`}
+              onPress={open}
+            />
+          )}
+        />
+      </View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { paddingLeft: 8 } });

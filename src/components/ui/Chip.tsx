@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../theme/metrics';
+import type { Tone } from '../../theme/palette';
+import { usePalette } from '../../theme/usePalette';
+import { AppText } from './AppText';
+
+interface Props {
+  label: string;
+  tone: Tone;
+  testID?: string;
+}
+
+export function Chip({ label, tone, testID }: Props): ReactElement {
+  const borderColor = usePalette()[tone];
+  return (
+    <View style={[styles.chip, { borderColor }]} testID={testID}>
+      <AppText variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.4}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { FIELD_HEIGHT, GAP, RADIUS, TOUCH_SIZE } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: 'primary' | 'danger' | 'outline';
+  large?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+  /** Read out after the label; for a disabled button, the reason. */
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function PillButton(props: Props): ReactElement {
+  const { label, icon, variant = 'primary', large, disabled, busy } = props;
+  const palette = usePalette();
+  const fill = disabled || variant === 'outline' ? undefined : palette[variant];
+  const plainTone = disabled ? 'quiet' : 'text';
+  const tone = fill ? 'onButton' : plainTone;
+  const outline = disabled ? palette.border : palette.quiet;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      accessibilityHint={props.hint}
+      disabled={disabled || busy}
+      onPress={() => props.onPress()}
+      testID={props.testID}
+      style={[
+        styles.pill,
+        large && styles.large,
+        { backgroundColor: fill, borderColor: fill ?? outline },
+        props.style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden size="small" color={palette[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} size={large ? 14 : 12} />
+      )}
+      <AppText variant={large ? 'title' : 'bodyStrong'} tone={tone} centred>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: TOUCH_SIZE,
+    minWidth: 2 * TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: GAP + 2,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+  large: { minHeight: FIELD_HEIGHT },
+});

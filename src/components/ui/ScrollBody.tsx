@@ -1,0 +1,75 @@
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, READABLE_WIDTH } from '../../theme/metrics';
+
+/** The margins of anything that scrolls, clear of the home bar. */
+export function useScrollPadding(): ViewStyle {
+  return {
+    paddingHorizontal: GAP,
+    paddingTop: GAP,
+    paddingBottom: GAP + useSafeAreaInsets().bottom,
+  };
+}
+
+interface Props {
+  refreshControl?: ScrollViewProps['refreshControl'];
+  /** Scrolls to the end when the keyboard opens, for a short form that ends in its button. */
+  keepEndInView?: boolean;
+  /** Scrolls to the end each time this is set, for a result that appears there. */
+  revealEndFor?: object | null;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function ScrollBody({
+  keepEndInView,
+  revealEndFor,
+  ...rest
+}: Props): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const revealEnd = useCallback(() => {
+    if (keepEndInView && Keyboard.isVisible()) {
+      scroller.current?.scrollToEnd();
+    }
+  }, [keepEndInView]);
+  // iOS lays out before it reports the keyboard, and Android after.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealEnd);
+    return () => subscription.remove();
+  }, [revealEnd]);
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, useScrollPadding()]}
+      onLayout={revealEnd}
+      onContentSizeChange={() =>
+        revealEndFor ? scroller.current?.scrollToEnd() : revealEnd()
+      }
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+    gap: GAP,
+  },
+});

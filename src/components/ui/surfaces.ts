@@ -1,0 +1,22 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { GAP, RADIUS } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+
+/** The bordered card that rows, jobs and banners are drawn on. */
+export function useCardStyle(): ViewStyle[] {
+  const { card, border } = usePalette();
+  return [styles.card, { backgroundColor: card, borderColor: border }];
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stack: { gap: GAP },
+  /** Equal buttons or tiles, which wrap when the text is large. */
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  share: { flexGrow: 1 },
+});
+
+const styles = StyleSheet.create({
+  card: { padding: GAP, gap: 8, borderWidth: 1, borderRadius: RADIUS.card },
+});

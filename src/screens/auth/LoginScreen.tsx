@@ -1,0 +1,148 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ProblemBanner } from '../../components/server/ProblemBanner';
+import { AppText } from '../../components/ui/AppText';
+import { Banner } from '../../components/ui/Banner';
+import { Checkbox } from '../../components/ui/Checkbox';
+import { Field } from '../../components/ui/Field';
+import { Icon } from '../../components/ui/Icon';
+import { PillButton } from '../../components/ui/PillButton';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { formatAddress } from '../../rules/address';
+import { describeProblem, LOST_ACCESS_WORDS } from '../../rules/problemWords';
+import { credentialsSchema } from '../../rules/serverForm';
+import { useProfile, useServerActions } from '../../store/servers';
+import { GAP } from '../../theme/metrics';
+import type { ScreenProps } from '../../types/navigation';
+import { problemOf, type Problem } from '../../types/problem';
+import { openServer } from '../openServer';
+
+export function LoginScreen({
+  navigation,
+  route,
+}: ScreenProps<'Login'>): ReactElement | null {
+  const profile = useProfile(route.params.serverId);
+  const { signIn, find } = useServerActions();
+  const [remember, setRemember] = useState(profile?.rememberPassword ?? true);
+  const [problem, setProblem] = useState<Problem | null>(null);
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    defaultValues: { username: profile?.username ?? '', password: '' },
+    resolver: zodResolver(credentialsSchema),
+  });
+  const { isSubmitting } = formState;
+  if (!profile) {
+    return null;
+  }
+
+  const attempt = handleSubmit(async typed => {
+    setProblem(null);
+    try {
+      await signIn(profile, { ...typed, remember });
+      if (navigation.isFocused()) {
+        navigation.dispatch(openServer(find(profile.id)));
+      }
+    } catch (error) {
+      const cause = problemOf(error);
+      if (cause.kind === 'passwordNeeded') {
+        setError(
+          'password',
+          { message: describeProblem(cause) },
+          { shouldFocus: true },
+        );
+      } else {
+        setProblem(cause);
+      }
+    }
+  });
+  const submit = (): unknown => isSubmitting || attempt();
+
+  const { access } = profile;
+  return (
+    <Screen>
+      <View style={styles.top}>
+        <RoundButton
+          icon="chevron-left"
+          label="Go back"
+          onPress={navigation.goBack}
+        />
+      </View>
+      <ScrollBody keepEndInView revealEndFor={problem}>
+        <View style={styles.form}>
+          <View style={styles.mark}>
+            <Icon name="shield-halved" tone="good" size={52} />
+            <AppText
+              variant="heading"
+              role="heading"
+              aria-level={1}
+              centred
+              style={styles.name}
+            >
+              {profile.name}
+            </AppText>
+            <AppText variant="caption" tone="quiet" centred>
+              {formatAddress(profile)}
+            </AppText>
+          </View>
+          {!problem && (access === 'expired' || access === 'refused') && (
+            <Banner icon="key" tone="warning" {...LOST_ACCESS_WORDS[access]} />
+          )}
+          <Field
+            control={control}
+            name="username"
+            label="Username"
+            icon="user"
+            autoComplete="username"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('password')}
+          />
+          <Field
+            control={control}
+            name="password"
+            label="Password"
+            icon="lock"
+            secret
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={submit}
+          />
+          <Checkbox
+            label="Remember password"
+            checked={remember}
+            onChange={setRemember}
+          />
+          {problem && (
+            <ProblemBanner problem={problem} otherwise="Not signed in" />
+          )}
+          <PillButton
+            large
+            label="Sign in"
+            icon="right-to-bracket"
+            busy={isSubmitting}
+            onPress={submit}
+          />
+          <AppText variant="caption" tone="quiet" centred>
+            Alerts for this server are paused until you sign in.
+          </AppText>
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: GAP, paddingTop: 10 },
+  form: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    paddingHorizontal: 16,
+    gap: GAP,
+  },
+  mark: { alignItems: 'center', paddingTop: 2 * GAP, paddingBottom: GAP },
+  name: { marginTop: GAP },
+});

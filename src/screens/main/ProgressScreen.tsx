@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { ScreenHeader } from '../../components/header/ScreenHeader';
+import { LiveProgress } from '../../components/job/LiveProgress';
+import { ResultCard } from '../../components/job/ResultCard';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PillButton } from '../../components/ui/PillButton';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { nameOf } from '../../rules/clientWords';
+import { backupTitle } from '../../rules/jobWords';
+import { useOpenJob } from '../../store/jobs';
+import { useClient } from '../../store/monitor';
+import type { ScreenProps } from '../../types/navigation';
+
+export function ProgressScreen({
+  navigation,
+  route,
+}: ScreenProps<'Progress'>): ReactElement {
+  const { serverId, jobKey } = route.params;
+  const job = useOpenJob(jobKey);
+  const report = useClient(job && String(job.clientId))?.report;
+  const back = (
+    <PillButton
+      large
+      label="Back"
+      variant="outline"
+      onPress={navigation.goBack}
+    />
+  );
+
+  if (!job || !report) {
+    return (
+      <Screen>
+        <ScreenHeader title="Backup" onBack={navigation.goBack} />
+        <EmptyState
+          icon="circle-question"
+          title="No longer followed"
+          message="If this backup runs, it appears on its client's page."
+        >
+          {back}
+        </EmptyState>
+      </Screen>
+    );
+  }
+  const clientName = nameOf(report);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={backupTitle(job.kind, job.volume)}
+        subtitle={clientName}
+        onBack={navigation.goBack}
+      />
+      <ScrollBody>
+        {job.result ? (
+          <>
+            <ResultCard
+              job={job}
+              result={job.result}
+              report={report}
+              onOpenLog={logId =>
+                navigation.navigate('RunLog', { serverId, logId, clientName })
+              }
+              onRetried={navigation.goBack}
+            />
+            {back}
+          </>
+        ) : (
+          <LiveProgress job={job} clientName={clientName} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ScreenHeader } from '../../components/header/ScreenHeader';
+import { ProblemBanner } from '../../components/server/ProblemBanner';
+import { ServerFields } from '../../components/server/ServerFields';
+import { Banner } from '../../components/ui/Banner';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { PillButton } from '../../components/ui/PillButton';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { layout } from '../../components/ui/surfaces';
+import { TEST_RESULT_TITLES } from '../../rules/problemWords';
+import { draftOf, EMPTY_DRAFT } from '../../rules/serverForm';
+import { useSuggestion } from '../../store/core';
+import { useProfile, useServerActions } from '../../store/servers';
+import type { ScreenProps } from '../../types/navigation';
+import { openServer } from '../openServer';
+import { useServerForm } from './useServerForm';
+
+const OPEN_SERVER_NOTE =
+  ' It has no accounts, so it is open to anyone who can reach it.';
+
+export function ServerFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'ServerForm'>): ReactElement {
+  const { serverId, suggested } = route.params;
+  const profile = useProfile(serverId);
+  const suggestion = useSuggestion();
+  const { find } = useServerActions();
+  const blank = (suggested && suggestion?.draft) || EMPTY_DRAFT;
+  const { form, busy, outcome, savedId, spreadHost, run } = useServerForm(
+    profile ? draftOf(profile) : blank,
+    serverId,
+  );
+
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(form.formState.isDirty && savedId === null, ({ data }) =>
+    setLeaving(data.action),
+  );
+  useEffect(() => {
+    if (savedId !== null) {
+      navigation.dispatch(openServer(find(savedId)));
+    }
+  }, [savedId, navigation, find]);
+
+  const keepsPassword =
+    profile?.access === 'signedIn' &&
+    profile.rememberPassword &&
+    profile.username !== '';
+  return (
+    <Screen>
+      <ScreenHeader
+        title={profile ? 'Edit server' : 'Add server'}
+        onBack={navigation.goBack}
+      />
+      <ScrollBody revealEndFor={outcome}>
+        <ServerFields
+          form={form}
+          passwordHint={keepsPassword ? 'Unchanged' : undefined}
+          onHostEntered={spreadHost}
+          onSubmit={() => run('save')}
+        />
+        {outcome && 'report' in outcome && (
+          <Banner
+            icon="circle-check"
+            tone="good"
+            title={TEST_RESULT_TITLES.ok}
+            detail={`UrBackup server ${outcome.report.version}.${outcome.report.isOpen ? OPEN_SERVER_NOTE : ''}`}
+            testID="test-result"
+          />
+        )}
+        {outcome && 'problem' in outcome && (
+          <ProblemBanner problem={outcome.problem} otherwise="Not saved">
+            {outcome.offerHttp && (
+              <PillButton
+                label="Use HTTP"
+                variant="outline"
+                onPress={() =>
+                  form.setValue('scheme', 'http', { shouldDirty: true })
+                }
+              />
+            )}
+          </ProblemBanner>
+        )}
+        <View style={layout.wrap}>
+          <PillButton
+            large
+            label="Test connection"
+            variant="outline"
+            busy={busy === 'test'}
+            disabled={busy === 'save'}
+            onPress={() => run('test')}
+            style={layout.share}
+          />
+          <PillButton
+            large
+            label="Save"
+            busy={busy === 'save'}
+            disabled={busy === 'test'}
+            onPress={() => run('save')}
+            style={layout.share}
+          />
+        </View>
+      </ScrollBody>
+      {leaving && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="What you typed has not been saved."
+          confirmLabel="Discard"
+          destructive
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { useState, type ReactElement } from 'react';
+import { ScreenHeader } from '../../components/header/ScreenHeader';
+import { ServerRow } from '../../components/server/ServerRow';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PillButton } from '../../components/ui/PillButton';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { showProblem } from '../../components/ui/toast';
+import { usePullToRefresh } from '../../components/ui/usePullToRefresh';
+import { describeProblem } from '../../rules/problemWords';
+import { useSuggestion } from '../../store/core';
+import { useProfiles, useServerActions } from '../../store/servers';
+import type { ScreenProps } from '../../types/navigation';
+import type { ServerProfile } from '../../types/server';
+
+export function ServerListScreen({
+  navigation,
+}: ScreenProps<'ServerList'>): ReactElement {
+  const { phase, list } = useProfiles();
+  const actions = useServerActions();
+  const suggestion = useSuggestion();
+  const pull = usePullToRefresh(actions.refreshSignedIn);
+  const [deleting, setDeleting] = useState<ServerProfile | null>(null);
+  const addServer = (): void => navigation.navigate('ServerForm', {});
+
+  return (
+    <Screen>
+      <ScreenHeader title="Servers">
+        {list.length > 0 && (
+          <RoundButton
+            icon="rotate-right"
+            label="Refresh"
+            busy={pull.refreshing}
+            onPress={pull.refresh}
+          />
+        )}
+        <RoundButton
+          icon="gear"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ScreenHeader>
+      <ScrollBody refreshControl={pull.control} testID="server-list">
+        {phase === 'unreadable' && (
+          <EmptyState
+            icon="triangle-exclamation"
+            tone="warning"
+            title="Servers not loaded"
+            message={describeProblem({ kind: 'unreadableServers' })}
+          >
+            <PillButton
+              label="Try again"
+              onPress={() => actions.reload().catch(showProblem)}
+            />
+          </EmptyState>
+        )}
+        {phase === 'ready' && list.length === 0 && (
+          <EmptyState
+            icon="shield-halved"
+            tone="good"
+            title="No servers yet"
+            message="Add your UrBackup server to see whether every machine is backed up."
+          >
+            <PillButton
+              large
+              label="Add server"
+              icon="plus"
+              onPress={addServer}
+            />
+            {suggestion && (
+              <PillButton
+                large
+                label={suggestion.label}
+                variant="outline"
+                onPress={() =>
+                  navigation.navigate('ServerForm', { suggested: true })
+                }
+              />
+            )}
+          </EmptyState>
+        )}
+        {list.map(profile => (
+          <ServerRow
+            key={profile.id}
+            profile={profile}
+            onOpen={() =>
+              navigation.navigate(
+                profile.access === 'signedIn' ? 'Dashboard' : 'Login',
+                { serverId: profile.id },
+              )
+            }
+            onEdit={() =>
+              navigation.navigate('ServerForm', { serverId: profile.id })
+            }
+            onDelete={() => setDeleting(profile)}
+          />
+        ))}
+        {list.length > 0 && (
+          <PillButton
+            large
+            label="Add server"
+            icon="plus"
+            variant="outline"
+            onPress={addServer}
+          />
+        )}
+      </ScrollBody>
+      {deleting && (
+        <ConfirmDialog
+          title={`Delete ${deleting.name}?`}
+          message="Its password, cached data and alerts are removed from this device. Nothing changes on the server."
+          confirmLabel="Delete server"
+          destructive
+          onConfirm={() => actions.remove(deleting.id).catch(showProblem)}
+          onClose={() => setDeleting(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { ScreenHeader } from '../../components/header/ScreenHeader';
+import { QuietHoursSection } from '../../components/settings/QuietHoursSection';
+import { Banner } from '../../components/ui/Banner';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { PillButton } from '../../components/ui/PillButton';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { Section } from '../../components/ui/Section';
+import { Segmented } from '../../components/ui/Segmented';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { showProblem } from '../../components/ui/toast';
+import { capitalise, formatMoment, NO_VALUE } from '../../rules/format';
+import { SLOW_TICK, useNow } from '../../store/clock';
+import {
+  useAlertAccess,
+  useSettings,
+  useUpdateSettings,
+} from '../../store/settings';
+import type { ScreenProps } from '../../types/navigation';
+import { CHECK_FREQUENCIES, type Settings } from '../../types/settings';
+
+const THEMES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+const TOGGLES = [
+  { key: 'completion', label: 'Completion', note: 'A backup has finished' },
+  {
+    key: 'failure',
+    label: 'Failure',
+    note: 'A backup fails, a client turns stale, or a server is in trouble',
+  },
+  {
+    key: 'statusChange',
+    label: 'Status change',
+    note: 'A client goes offline or comes online',
+  },
+] as const;
+
+const FREQUENCIES = CHECK_FREQUENCIES.map(value => ({
+  value,
+  label: `${value} min`,
+}));
+
+const PERMISSION_WORDS = {
+  granted: 'Allowed',
+  denied: 'Denied',
+  notAsked: 'Not asked yet',
+};
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  const { permission, lastCheckAt, requestPermission, openSystemSettings } =
+    useAlertAccess();
+  const now = useNow(SLOW_TICK);
+  const update = (change: Partial<Settings>): unknown =>
+    updateSettings(change).catch(showProblem);
+  const openSystem = (): unknown => openSystemSettings().catch(showProblem);
+  const isDenied = permission === 'denied';
+
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" onBack={navigation.goBack} />
+      <ScrollBody>
+        {isDenied && (
+          <Banner
+            icon="bell-slash"
+            tone="warning"
+            title="Notifications are off"
+            detail="No alert can reach you until you allow them for this app."
+          >
+            <PillButton
+              label="Open system settings"
+              variant="outline"
+              onPress={openSystem}
+            />
+          </Banner>
+        )}
+        <Section title="Theme">
+          <Segmented
+            label="Theme"
+            options={THEMES}
+            value={settings.theme}
+            onChange={theme => update({ theme })}
+          />
+        </Section>
+        <Section title="Alerts">
+          {TOGGLES.map(({ key, label, note }) => (
+            <SwitchRow
+              key={key}
+              label={label}
+              note={note}
+              value={settings[key]}
+              disabled={isDenied}
+              onChange={on => update({ [key]: on })}
+            />
+          ))}
+          <InfoRow
+            label="Notification permission"
+            value={permission ? PERMISSION_WORDS[permission] : NO_VALUE}
+            notes={[
+              permission === 'notAsked'
+                ? 'Tap to allow notifications'
+                : 'Change it in the system settings',
+            ]}
+            tone={permission === 'granted' ? 'good' : 'warning'}
+            onPress={
+              permission === 'notAsked'
+                ? () => requestPermission().catch(showProblem)
+                : openSystem
+            }
+          />
+        </Section>
+        <Section title="Check frequency">
+          <Segmented
+            label="Check frequency"
+            options={FREQUENCIES}
+            value={settings.frequencyMin}
+            onChange={frequencyMin => update({ frequencyMin })}
+          />
+          <InfoRow
+            label="Last background check"
+            value={
+              lastCheckAt
+                ? capitalise(formatMoment(lastCheckAt, now))
+                : 'None yet'
+            }
+            notes={['The system may delay checks to save battery']}
+            icon="clock-rotate-left"
+          />
+        </Section>
+        <QuietHoursSection
+          hours={settings.quietHours}
+          onChange={quietHours => update({ quietHours })}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { ProfilesState } from '../monitor/profiles';
+import {
+  saveServer,
+  signIn,
+  testConnection,
+  type TestReport,
+} from '../monitor/signIn';
+import type { ServerInput, ServerProfile } from '../types/server';
+import { useCore } from './core';
+
+export type { TestReport };
+
+export const useProfiles = (): ProfilesState =>
+  useStore(useCore().servers.profiles.store);
+
+export function useProfile(
+  serverId: string | undefined,
+): ServerProfile | undefined {
+  const { profiles } = useCore().servers;
+  return useStore(profiles.store, () => profiles.find(serverId));
+}
+
+export interface ServerActions {
+  reload(): Promise<void>;
+  find(serverId: string): ServerProfile | undefined;
+  test(input: ServerInput, serverId?: string): Promise<TestReport>;
+  /** Resolves to the server's id. */
+  save(input: ServerInput, serverId?: string): Promise<string>;
+  signIn(
+    profile: ServerProfile,
+    typed: Parameters<typeof signIn>[2],
+  ): Promise<void>;
+  signOut(serverId: string): Promise<void>;
+  remove(serverId: string): Promise<void>;
+  refreshSignedIn(): Promise<unknown>;
+}
+
+export function useServerActions(): ServerActions {
+  const { servers, alerts } = useCore();
+  return useMemo(
+    () => ({
+      reload: () => servers.load(),
+      find: serverId => servers.profiles.find(serverId),
+      test: (input, serverId) => testConnection(servers, input, serverId),
+      async save(input, serverId) {
+        const isFirst = servers.profiles.list.length === 0;
+        const savedId = await saveServer(servers, input, serverId);
+        if (isFirst) {
+          // Settings shows the permission, and offers to ask again.
+          alerts.requestPermission().catch(() => {});
+        }
+        return savedId;
+      },
+      signIn: (profile, typed) => signIn(servers, profile, typed),
+      signOut: serverId => servers.signOut(serverId),
+      remove: serverId => servers.remove(serverId),
+      refreshSignedIn: () =>
+        Promise.all(
+          servers.profiles.list.map(({ id }) =>
+            servers.monitorOf(id)?.refresh(),
+          ),
+        ),
+    }),
+    [servers, alerts],
+  );
+}
+
+/** Taps wait until there is a listener, so pass null until navigation is ready. */
+export function useAlertTaps(onTap: ((serverId: string) => void) | null): void {
+  const { alerts } = useCore().device;
+  useEffect(() => (onTap ? alerts.onOpen(onTap) : undefined), [alerts, onTap]);
+}
