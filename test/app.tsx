@@ -1,0 +1,141 @@
+// Drives the real screens as a person would.
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import App from '../App';
+import { advance, settle, until } from './clock';
+import { inputFor, kill, launchCore } from './phone';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1024, height: 768 };
+
+let running;
+
+function setWindow(size) {
+  const window = { ...size, scale: 2, fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+}
+
+beforeEach(() => setWindow(PHONE));
+
+export async function resize(size) {
+  await act(async () => setWindow(size));
+  await settle();
+}
+
+export async function openApp() {
+  running = launchCore();
+  render(<App core={running} />);
+  await settle();
+  return running;
+}
+
+export function closeApp() {
+  kill(running);
+  screen.unmount();
+}
+
+export function restartApp() {
+  closeApp();
+  return openApp();
+}
+
+export const button = name => screen.getByRole('button', { name });
+
+/** Takes an element, or the name of a button. */
+export async function press(target) {
+  fireEvent.press(typeof target === 'string' ? button(target) : target);
+  await settle();
+}
+
+export const confirm = () => press(screen.getByTestId('confirm'));
+
+export async function type(field, text) {
+  const input = screen.getByTestId(`field-${field}`);
+  fireEvent.changeText(input, text);
+  fireEvent(input, 'blur');
+  await settle();
+}
+
+export async function flip(switchName) {
+  const control = screen.getByRole('switch', { name: switchName });
+  fireEvent(control, 'valueChange', !control.props.value);
+  await settle();
+}
+
+/** Opens a menu by its button's testID or element, and picks an entry. */
+export async function choose(menu, entry) {
+  await press(typeof menu === 'string' ? screen.getByTestId(menu) : menu);
+  await press(await until(() => screen.getByRole('menuitem', { name: entry })));
+  await advance(400);
+}
+
+/** Takes the testID of a list. */
+export async function pullToRefresh(testID) {
+  const [list] = screen.getAllByTestId(testID);
+  await act(async () => list.props.refreshControl.props.onRefresh());
+  await settle();
+}
+
+/** From the Server List to a filled Server Form. */
+export async function fillForm(server, overrides = {}) {
+  const { scheme, ...fields } = inputFor(server, overrides);
+  await press('Add server');
+  await press(screen.getByTestId(`scheme-${scheme}`));
+  for (const [field, value] of Object.entries(fields)) {
+    await type(field, String(value));
+  }
+}
+
+/** From a fresh install to this server's Dashboard. */
+export async function openDashboard(server, overrides = {}) {
+  const core = await openApp();
+  await fillForm(server, overrides);
+  await press('Save');
+  await until(() => screen.getByTestId('menu'));
+  return core;
+}
+
+/** From the Server List into a saved server. */
+export const openServer = (name = 'Office') => press(screen.getByText(name));
+
+const placeOf = node => node.props.index ?? placeOf(node.parent);
+
+/** Top to bottom. The list recycles its rows, so that is not their order in the tree. */
+export const rowNames = () =>
+  screen
+    .queryAllByTestId('client-name')
+    .sort((a, b) => placeOf(a) - placeOf(b))
+    .map(name => name.props.children);
+
+export function row(name) {
+  const found = screen
+    .getAllByTestId('client-row')
+    .find(each => within(each).queryByText(name));
+  if (!found) {
+    throw new Error(`No row for ${name} among ${rowNames()}`);
+  }
+  return found;
+}
+
+/** The word on a row's chip and the word that its health icon reads out. */
+export function verdictOf(name) {
+  const { getByTestId } = within(row(name));
+  return {
+    status: within(getByTestId('status-chip')).getByText(/./).props.children,
+    health: getByTestId('health-icon').props['aria-label'].split(':')[0],
+  };
+}
+
+export const openClient = name => press(row(name));
+
+/** From Client Detail, with the button's label, such as "Full file". */
+export async function startBackup(kind) {
+  await press(kind);
+  await confirm();
+}
