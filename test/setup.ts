@@ -47,17 +47,6 @@ jest.doMock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Paper's menu stays hidden until its anchor has been measured.
-jest.doMock('@react-native/jest-preset/jest/MockNativeMethods', () => ({
-  __esModule: true,
-  default: {
-    ...jest.requireActual('@react-native/jest-preset/jest/MockNativeMethods')
-      .default,
-    measureInWindow: (report: (...frame: number[]) => void) =>
-      report(0, 0, 100, 44),
-  },
-}));
-
 // axios takes its XHR adapter, as on a phone, whenever this global exists.
 Object.defineProperty(globalThis, 'XMLHttpRequest', {
   configurable: true,

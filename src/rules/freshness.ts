@@ -1,5 +1,5 @@
 import type { Problem } from '../types/problem';
-import { formatAgo, formatDataTime, joinParts } from './format';
+import { countOf, formatAgo, formatDataTime, joinParts } from './format';
 import {
   describeProblem,
   TEST_RESULT_TITLES,
@@ -37,9 +37,10 @@ export function problemTitle(problem: Problem): string {
   return result === 'cert' ? TEST_RESULT_TITLES.cert : 'Refresh failed';
 }
 
-/** The age of the data, and why it is not newer. */
+/** The age of the data, with why it is not newer or how many clients are still being checked. */
 export function ageLine(
   { connected, fetchedAt, askingSince, problem }: Freshness,
+  checking: number,
   now: number,
 ): string {
   const age =
@@ -47,11 +48,12 @@ export function ageLine(
   if (!connected || problem) {
     return joinParts(age, connected ? 'refresh failed' : 'no network');
   }
+  const isSlow = askingSince !== null && now - askingSince >= SLOW_ANSWER;
   return joinParts(
     age,
-    askingSince !== null &&
-      now - askingSince >= SLOW_ANSWER &&
-      'server is slow',
+    isSlow
+      ? 'server is slow'
+      : checking > 0 && `checking ${countOf(checking, 'client')}`,
   );
 }
 

@@ -3,6 +3,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -11,6 +12,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { MonitorState } from '../monitor/monitorState';
 import type { ServerMonitor } from '../monitor/serverMonitor';
+import { countClients } from '../rules/clientList';
 import type { Freshness } from '../rules/freshness';
 import type { Client } from '../types/client';
 import { useConnected, useCore } from './core';
@@ -93,4 +95,9 @@ export function useFreshness(): Freshness {
       misses,
     })),
   );
+}
+
+export function useCheckingCount(): number {
+  const clients = useMonitorState(state => state.clients);
+  return useMemo(() => countClients(clients ?? []).checking, [clients]);
 }

@@ -74,7 +74,7 @@ export function ClientPanel({
               job={job}
               result={job.result}
               report={report}
-              dismissible
+
               onOpenLog={openLog}
             />
           ) : (

@@ -10,6 +10,7 @@ import {
 import { SLOW_TICK, useClockValue } from '../../store/clock';
 import { useClockOffset } from '../../store/monitor';
 import { GAP } from '../../theme/metrics';
+import { useCompact } from '../../theme/useCompact';
 import { usePalette } from '../../theme/usePalette';
 import type { Client } from '../../types/client';
 import { RowProgress } from '../job/RowProgress';
@@ -35,6 +36,7 @@ export const ClientRow = memo(function Row({
 }: Props): ReactElement {
   const { report, health } = client;
   const { good } = usePalette();
+  const isCompact = useCompact();
   const offset = useClockOffset();
   const subtitle = useClockValue(SLOW_TICK, now =>
     subtitleOf(report, now + offset),
@@ -51,7 +53,7 @@ export const ClientRow = memo(function Row({
       testID="client-row"
     >
       <View style={layout.row}>
-        <ClientBadge report={report} />
+        {!isCompact && <ClientBadge report={report} />}
         <View style={layout.fill}>
           <AppText variant="bodyStrong" numberOfLines={2} testID="client-name">
             {nameOf(report)}

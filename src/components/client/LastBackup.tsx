@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { lastBackupWord } from '../../rules/clientWords';
 import { SLOW_TICK, useClockValue } from '../../store/clock';
 import { useClockOffset } from '../../store/monitor';
+import { useCompact } from '../../theme/useCompact';
 import type { Client } from '../../types/client';
 import type { Family } from '../../types/log';
 import { AppText } from '../ui/AppText';
@@ -23,14 +24,17 @@ export function LastBackup({
   const when = useClockValue(SLOW_TICK, now =>
     lastBackupWord(client, family, now + offset),
   );
+  const isCompact = useCompact();
   const isOverdue = client[family].schedule === 'overdue';
   return (
     <View style={styles.line} testID={`last-${family}`}>
-      <Icon
-        name={isOverdue ? 'clock' : FAMILY_ICONS[family]}
-        tone={isOverdue ? 'warning' : 'quiet'}
-        size={12}
-      />
+      {(!isCompact || isOverdue) && (
+        <Icon
+          name={isOverdue ? 'clock' : FAMILY_ICONS[family]}
+          tone={isOverdue ? 'warning' : 'quiet'}
+          size={12}
+        />
+      )}
       <AppText variant="caption" tone="quiet">
         {LABELS[family]}
       </AppText>
@@ -47,8 +51,7 @@ export function LastBackup({
 
 const styles = StyleSheet.create({
   line: {
-    flexGrow: 1,
-    minWidth: '46%',
+    minWidth: '48%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

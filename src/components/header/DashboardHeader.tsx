@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { ageLine } from '../../rules/freshness';
 import { SECOND } from '../../rules/time';
 import { useClockValue } from '../../store/clock';
-import { useFreshness } from '../../store/monitor';
+import { useCheckingCount, useFreshness } from '../../store/monitor';
 import { useProfiles } from '../../store/servers';
 import { TOUCH_SIZE } from '../../theme/metrics';
 import type { ServerProfile } from '../../types/server';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { PopupMenu, type MenuEntry } from '../ui/PopupMenu';
+import { MenuSheet, type MenuEntry } from '../ui/MenuSheet';
 import { RoundButton } from '../ui/RoundButton';
 import { layout } from '../ui/surfaces';
 import { Touchable } from '../ui/Touchable';
@@ -30,7 +30,8 @@ export function DashboardHeader(props: Props): ReactElement {
   const { list } = useProfiles();
   const name = list.find(({ id }) => id === serverId)?.name ?? '';
   const freshness = useFreshness();
-  const age = useClockValue(SECOND, now => ageLine(freshness, now));
+  const checking = useCheckingCount();
+  const age = useClockValue(SECOND, now => ageLine(freshness, checking, now));
 
   const servers = list.map((profile): MenuEntry => ({
     label: profile.name,
@@ -40,7 +41,8 @@ export function DashboardHeader(props: Props): ReactElement {
   return (
     <HeaderBar>
       <View style={layout.fill}>
-        <PopupMenu
+        <MenuSheet
+          title="Switch server"
           entries={[
             ...servers,
             { label: 'All servers', icon: 'list', onPress: props.onAllServers },
@@ -75,7 +77,8 @@ export function DashboardHeader(props: Props): ReactElement {
         busy={pull.refreshing}
         onPress={pull.refresh}
       />
-      <PopupMenu
+      <MenuSheet
+        title={name}
         entries={[
           { label: 'Settings', icon: 'gear', onPress: props.onSettings },
           {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration, joinParts } from '../../rules/format';
 import { backupTitle, OUTCOME_NOTES, outcomeWord } from '../../rules/jobWords';
 import { useJobActions, useStartBlocks } from '../../store/jobs';
+import { GAP } from '../../theme/metrics';
 import type { ClientReport } from '../../types/client';
 import type { Job, JobResult } from '../../types/job';
 import { OUTCOME_LOOKS } from '../client/looks';
@@ -18,7 +19,8 @@ interface Props {
   job: Job;
   result: JobResult;
   report: ClientReport;
-  dismissible?: boolean;
+  /** Fills the Progress screen; otherwise it is a card that can be dismissed. */
+  prominent?: boolean;
   onOpenLog: (logId: number) => void;
   onRetried?: () => void;
 }
@@ -27,7 +29,7 @@ export function ResultCard({
   job,
   result,
   report,
-  dismissible,
+  prominent,
   onOpenLog,
   onRetried,
 }: Props): ReactElement {
@@ -41,24 +43,30 @@ export function ResultCard({
   const mayRetry = job.state === 'failed';
   return (
     <Appear style={useCardStyle()} testID="result-card">
-      <View style={[layout.row, styles.head]}>
-        <Icon name={icon} tone={tone} size={28} />
-        <View accessible role="status" aria-live="polite" style={layout.fill}>
+      <View style={prominent ? styles.centredHead : [layout.row, styles.head]}>
+        <Icon name={icon} tone={tone} size={prominent ? 56 : 28} />
+        <View
+          accessible
+          role="status"
+          aria-live="polite"
+          style={!prominent && layout.fill}
+        >
           <AppText
-            variant="title"
+            variant={prominent ? 'heading' : 'title'}
+            centred={prominent}
             tone={tone === 'quiet' ? 'text' : tone}
             testID="job-result"
           >
             {outcomeWord(outcome, warnings)}
           </AppText>
-          <AppText variant="caption" tone="quiet">
+          <AppText variant="caption" tone="quiet" centred={prominent}>
             {joinParts(
               backupTitle(job.kind, job.volume),
               durationMs !== null && `took ${formatDuration(durationMs)}`,
             )}
           </AppText>
         </View>
-        {dismissible && (
+        {!prominent && (
           <RoundButton
             bare
             icon="xmark"
@@ -68,7 +76,12 @@ export function ResultCard({
         )}
       </View>
       {!!note && (
-        <AppText variant="caption" selectable>
+        <AppText
+          variant={prominent ? 'body' : 'caption'}
+          centred={prominent}
+          selectable
+          style={prominent && styles.note}
+        >
           {note}
         </AppText>
       )}
@@ -98,4 +111,13 @@ export function ResultCard({
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: 12 } });
+const styles = StyleSheet.create({
+  head: { gap: GAP },
+  centredHead: {
+    alignItems: 'center',
+    gap: GAP,
+    paddingTop: 2 * GAP,
+    paddingBottom: GAP,
+  },
+  note: { paddingHorizontal: 8, paddingBottom: GAP },
+});

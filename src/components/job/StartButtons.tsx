@@ -3,14 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KIND_WORDS, startBlockWords } from '../../rules/jobWords';
 import { FAMILIES, KINDS_OF } from '../../rules/kinds';
 import { useStartBlocks } from '../../store/jobs';
+import { useCompact } from '../../theme/useCompact';
 import type { ClientReport } from '../../types/client';
 import { AppText } from '../ui/AppText';
 import { PillButton } from '../ui/PillButton';
 import { layout } from '../ui/surfaces';
 import { useStartFlow } from './useStartFlow';
 
-/** The width that the longest label needs with its icon; below it the buttons stack. */
-const BUTTON_WIDTH = 164;
+/** The width that the longest label needs; with large text the buttons stack. */
+const BUTTON_WIDTH = 144;
 
 const KINDS = FAMILIES.flatMap(family => KINDS_OF[family]);
 
@@ -21,6 +22,7 @@ export function StartButtons({
 }): ReactElement {
   const blockOf = useStartBlocks(report);
   const { ask, dialog } = useStartFlow(report);
+  const isCompact = useCompact();
   const { fontScale } = useWindowDimensions();
   const buttons = KINDS.map(kind => {
     const block = blockOf(kind);
@@ -33,7 +35,7 @@ export function StartButtons({
           <PillButton
             key={kind}
             label={KIND_WORDS[kind]}
-            icon="play"
+            icon={isCompact ? undefined : 'play'}
             disabled={reason !== undefined}
             hint={reason}
             onPress={() => ask(kind)}
@@ -56,5 +58,5 @@ export function StartButtons({
 
 const styles = StyleSheet.create({
   block: { gap: 8 },
-  half: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 6 },
+  half: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 4 },
 });

@@ -32,12 +32,8 @@ export function useStartFlow(
     dialog:
       kind === null || id === null ? null : (
         <ConfirmDialog
-          title={`${backupTitle(kind)} of ${nameOf(report)}?`}
-          message={
-            isBusy
-              ? 'The client is busy, so this backup will wait behind its current job. Once queued it cannot be cancelled.'
-              : 'It starts now, whatever the schedule says.'
-          }
+          title={`Back up ${nameOf(report)}?`}
+          message={`${backupTitle(kind)}. ${isBusy ? 'The client is busy, so this backup will wait behind its current job. Once queued it cannot be cancelled.' : 'It starts now, whatever the schedule says.'}`}
           confirmLabel="Start backup"
           onConfirm={() => {
             start(id, kind).catch(showProblem);

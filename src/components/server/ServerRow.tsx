@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -10,7 +10,7 @@ import { SLOW_TICK, useClockValue } from '../../store/clock';
 import type { ServerProfile } from '../../types/server';
 import { AppText } from '../ui/AppText';
 import { PillButton } from '../ui/PillButton';
-import { PopupMenu } from '../ui/PopupMenu';
+import { MenuSheet } from '../ui/MenuSheet';
 import { RoundButton } from '../ui/RoundButton';
 import { layout, useCardStyle } from '../ui/surfaces';
 import { Touchable } from '../ui/Touchable';
@@ -46,7 +46,7 @@ export function ServerRow({
   onDelete,
 }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
-  const isSwiped = useRef(false);
+  const [isSwiped, setSwiped] = useState(false);
   const connection = useClockValue(SLOW_TICK, now =>
     lastConnection(profile, now),
   );
@@ -57,17 +57,19 @@ export function ServerRow({
     action();
   };
   const renderActions = (): ReactElement => (
-    <View aria-hidden style={[layout.row, styles.actions]}>
+    <View aria-hidden={!isSwiped} style={[layout.row, styles.actions]}>
       <PillButton
         label="Edit"
         variant="outline"
         onPress={closeAnd(onEdit)}
+        covered={!isSwiped}
         testID="swipe-edit"
       />
       <PillButton
         label="Delete"
         variant="danger"
         onPress={closeAnd(onDelete)}
+        covered={!isSwiped}
         testID="swipe-delete"
       />
     </View>
@@ -78,13 +80,13 @@ export function ServerRow({
       ref={swipeable}
       renderRightActions={renderActions}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
     >
       <View style={[useCardStyle(), layout.row]}>
         {/* With a mouse, the release that ends a swipe is also a press. */}
         <Touchable
-          onPress={() => !isSwiped.current && onOpen()}
+          onPress={() => !isSwiped && onOpen()}
           style={layout.fill}
           testID="server-row"
         >
@@ -99,7 +101,8 @@ export function ServerRow({
             {connection}
           </AppText>
         </Touchable>
-        <PopupMenu
+        <MenuSheet
+          title={profile.name}
           entries={[
             { label: 'Edit', icon: 'pen', onPress: onEdit },
             { label: 'Delete', icon: 'trash', onPress: onDelete },

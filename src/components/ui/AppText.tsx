@@ -34,6 +34,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, includeFontPadding: false },
+  text: { flexShrink: 1, maxWidth: '100%', includeFontPadding: false },
   centred: { textAlign: 'center' },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 const ENTER = FadeIn.duration(200);
-const EXIT = FadeOut.duration(120);
+// In a browser the exit would be played by a copy, which screen readers take for a second one.
+const EXIT = Platform.OS === 'web' ? undefined : FadeOut.duration(120);
 
 /** Fades in and out, unless the system asks for reduced motion. */
 export function Appear(props: ViewProps): ReactElement {

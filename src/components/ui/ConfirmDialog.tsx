@@ -43,7 +43,7 @@ export function ConfirmDialog({
         style={[styles.dialog, { borderColor: border }]}
       >
         <View role="alertdialog" aria-label={title} style={styles.content}>
-          <ScrollView contentContainerStyle={styles.text}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
             <AppText variant="title" role="heading" aria-level={2}>
               {title}
             </AppText>

@@ -21,6 +21,8 @@ interface Props {
   busy?: boolean;
   /** Read out after the label; for a disabled button, the reason. */
   hint?: string;
+  /** Takes it out of the keyboard's order while it is covered. */
+  covered?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -39,10 +41,12 @@ export function PillButton(props: Props): ReactElement {
       accessibilityHint={props.hint}
       disabled={disabled || busy}
       onPress={() => props.onPress()}
+      tabIndex={props.covered ? -1 : undefined}
       testID={props.testID}
       style={[
         styles.pill,
         large && styles.large,
+        disabled && styles.disabled,
         { backgroundColor: fill, borderColor: fill ?? outline },
         props.style,
       ]}
@@ -73,4 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   large: { minHeight: FIELD_HEIGHT },
+  disabled: { opacity: 0.7 },
 });

@@ -53,6 +53,7 @@ export function ScrollBody({
   return (
     <ScrollView
       ref={scroller}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, useScrollPadding()]}
       onLayout={revealEnd}

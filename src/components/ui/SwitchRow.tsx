@@ -38,12 +38,14 @@ export function SwitchRow({
         disabled={disabled}
         onValueChange={onChange}
         hitSlop={GAP}
+        style={disabled && styles.disabled}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: 0.4 },
   row: {
     minHeight: FIELD_HEIGHT,
     paddingHorizontal: GAP,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
+import { useCompact } from '../../theme/useCompact';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -27,8 +28,10 @@ export function Tile({
 }: Props): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useCompact();
   const style = [
     styles.tile,
+    isCompact && styles.fitted,
     fontScale > LARGE_TEXT && styles.half,
     selected
       ? { borderColor: palette[tone], backgroundColor: palette.card }
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.tile,
   },
+  fitted: { flexBasis: 'auto', paddingHorizontal: 4 },
   half: { flexBasis: '40%' },
   value: { minHeight: 30, justifyContent: 'center' },
 });

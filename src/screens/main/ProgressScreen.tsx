@@ -56,6 +56,7 @@ export function ProgressScreen({
             <ResultCard
               job={job}
               result={job.result}
+              prominent
               report={report}
               onOpenLog={logId =>
                 navigation.navigate('RunLog', { serverId, logId, clientName })

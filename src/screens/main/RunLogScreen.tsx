@@ -34,6 +34,7 @@ export function RunLogScreen({
   if (lines?.length) {
     body = (
       <FlashList
+        tabIndex={0}
         data={lines}
         renderItem={renderLine}
         contentContainerStyle={padding}
