@@ -1,2 +1,3 @@
 export { assertAccessible } from './accessibility';
 export { openApp, SIZES } from './openApp';
+export { button, byId, chooseFromMenu, openDemo, refresh, row } from './steps';

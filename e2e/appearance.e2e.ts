@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  assertAccessible,
+  button,
+  byId,
+  chooseFromMenu,
+  openApp,
+  row,
+} from './support';
+
+const LONG_NAME = `a${'W'.repeat(100)} büro-pc 東京[sql] <b>x</b> ${'m'.repeat(70)}`;
+
+/** Text that runs past the window's side, other than what is cut with an ellipsis. */
+const overflowingTexts = page =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('div[dir="auto"], h1, h2')]
+      .filter(
+        text => text.getBoundingClientRect().right > window.innerWidth + 1,
+      )
+      .filter(text => !text.closest('[aria-hidden="true"]'))
+      .map(text => text.textContent),
+  );
+
+for (const [colorScheme, size] of [
+  ['dark', 'smallPhone'],
+  ['light', 'phone'],
+  ['dark', 'tablet'],
+  ['light', 'tablet'],
+] as const) {
+  test(`every screen is accessible and holds long names: ${colorScheme}, ${size}`, async t => {
+    const { page, server } = await openApp(t, {
+      size,
+      colorScheme,
+      reducedMotion: 'reduce',
+    });
+    const client = server.clients.add({ name: LONG_NAME, group: LONG_NAME });
+    server.history.record(client, {
+      outcome: 'failed',
+      error: `Cannot read /${'folder/'.repeat(60)}`,
+    });
+    const check = async landmark => {
+      await landmark.waitFor();
+      // Dialogs and menus fade in, and contrast can be judged only afterwards.
+      await page.waitForTimeout(400);
+      await assertAccessible(page);
+      assert.deepEqual(await overflowingTexts(page), []);
+    };
+
+    await check(page.getByText('No servers yet'));
+    await button(page, 'Use demo server').click();
+    await byId(page, 'field-name').fill('W'.repeat(40));
+    await button(page, 'Test connection').click();
+    await check(byId(page, 'test-result'));
+    await button(page, 'Save').click();
+    await check(row(page, LONG_NAME).getByText('Cannot read'));
+
+    await row(page, LONG_NAME).click();
+    await check(byId(page, 'run-row').first());
+    await button(page, 'Open log').click();
+    await check(byId(page, 'log-line').first());
+    await button(page, 'Go back').click();
+    await button(page, 'Full file').click();
+    await check(byId(page, 'confirm'));
+    await byId(page, 'confirm').click();
+    await check(byId(page, 'progress-percent'));
+    await byId(page, 'progress-card').click();
+    await check(page.getByText('Done of total'));
+    server.jobs.of(client).finish('failed');
+    await check(byId(page, 'job-result'));
+    await button(page, 'Back').click();
+    if (size !== 'tablet') {
+      await button(page, 'Go back').click();
+    }
+
+    await chooseFromMenu(page, byId(page, 'menu'), 'Settings');
+    await check(page.getByText('Last background check'));
+    await button(page, 'Go back').click();
+    await chooseFromMenu(page, byId(page, 'menu'), 'Sign out');
+    await check(button(page, 'Sign in'));
+    await button(page, 'Go back').click();
+    await check(byId(page, 'server-row'));
+  });
+}
