@@ -38,6 +38,8 @@ export function alertContent(
       smallIcon: 'ic_notification',
       pressAction: { id: 'default', launchActivity: 'default' },
       showTimestamp: true,
+      // A repeat after a crash or a failed write replaces the first without a sound.
+      onlyAlertOnce: true,
       // Lets a long error line expand. notifee refuses this style when empty.
       ...(text ? { style: { type: AndroidStyle.BIGTEXT, text } } : {}),
     },

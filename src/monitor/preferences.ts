@@ -33,7 +33,7 @@ export class Preferences {
   load(): Promise<void> {
     return this.changes
       .add(() => this.readOnce())
-      .catch(() => this.store.setState({ settled: true }));
+      .finally(() => this.store.setState({ settled: true }));
   }
 
   update(change: Partial<Settings>): Promise<void> {

@@ -5,41 +5,63 @@ import type { ServerFault } from '../types/server';
 import { describeFailure, healthReason } from './clientWords';
 import { capitalise } from './format';
 import { FAMILIES, lastSuccessOf } from './kinds';
-import { FAULT_WORDS } from './problemWords';
+import { troubleAlert, type BlindSpot } from './serverAlerts';
+
+export type RecoveredFailure = Failure & { clientId: number };
 
 /** One server as a check finds it. */
 export interface FleetView {
   clients: readonly Client[];
   faults: readonly ServerFault[];
-  newestErrorRow: LogMark;
-  /** Failures since the last check that a success has already replaced, by client id. */
-  recovered: ReadonlyMap<number, Failure>;
+  blindSpots: readonly BlindSpot[];
+  /** The newest row with errors that this view accounts for. */
+  errorsReadTo: LogMark;
+  /** Failures since the last check that a success has already replaced, newest first. */
+  recovered: readonly RecoveredFailure[];
   /** On the server's clock. */
   now: number;
 }
-
-export const serverAlert = (
-  key: string,
-  title: string,
-  body: string,
-): Alert => ({
-  key,
-  topic: 'server',
-  subject: title,
-  title,
-  body,
-});
 
 const failureOf = (
   client: Client,
   family: Family,
   view: FleetView,
-): Failure | null => {
-  const recovered = view.recovered.get(client.report.id ?? 0);
-  return (
-    client[family].failure ?? (recovered?.family === family ? recovered : null)
+): Failure | undefined =>
+  client[family].failure ??
+  view.recovered.find(
+    failure =>
+      failure.clientId === client.report.id && failure.family === family,
   );
-};
+
+const isNews = (
+  { source, family, time }: Failure,
+  before: ClientMark | undefined,
+  { oldUpTo }: AlertCursor,
+): boolean =>
+  (time ?? 0) >
+  Math.max(
+    before?.lastFailure[family] ?? 0,
+    oldUpTo[source === 'log' ? 'log' : 'liveLog'],
+  );
+
+/** The clients whose new failure may yet turn out to be a stop. */
+export function unconfirmedFailures(
+  cursor: AlertCursor,
+  clients: readonly Client[],
+): number[] {
+  const marks = new Map(cursor.clients.map(mark => [mark.id, mark]));
+  return clients.flatMap(({ report: { id }, file, image }) =>
+    id !== null &&
+    [file, image].some(
+      ({ failure, logs }) =>
+        logs === 'checking' &&
+        failure?.line === null &&
+        isNews(failure, marks.get(id), cursor),
+    )
+      ? [id]
+      : [],
+  );
+}
 
 function markClient(
   client: Client,
@@ -97,12 +119,7 @@ function clientAlerts(
 
   for (const family of FAMILIES) {
     const failure = failureOf(client, family, view);
-    const oldUpTo =
-      cursor.oldUpTo[failure?.source === 'log' ? 'log' : 'liveLog'];
-    if (
-      failure?.time &&
-      failure.time > Math.max(before.lastFailure[family], oldUpTo)
-    ) {
+    if (failure && isNews(failure, before, cursor)) {
       const sequel = client[family].failure
         ? ''
         : ' (a later backup succeeded)';
@@ -151,13 +168,36 @@ function clientAlerts(
   return alerts;
 }
 
-/** A client that is new since the last check has nothing to be compared with. */
-const firstMark = (mark: ClientMark): ClientMark => ({
+/** The last check came after everything that it saw. */
+const latestSeenBy = (cursor: AlertCursor): number =>
+  cursor.clients.reduce(
+    (latest, { lastSuccess }) =>
+      Math.max(latest, lastSuccess.file, lastSuccess.image),
+    cursor.oldUpTo.liveLog,
+  );
+
+/** A client that is new to the check may only be renamed, so its older backups are no news. */
+const firstMark = (mark: ClientMark, oldUpTo: number): ClientMark => ({
   ...mark,
   blocked: false,
-  lastSuccess: { file: 0, image: 0 },
+  lastSuccess: { file: oldUpTo, image: oldUpTo },
   lastFailure: { file: 0, image: 0 },
 });
+
+function troublesOf(
+  cursor: AlertCursor | null,
+  { faults, blindSpots, clients }: FleetView,
+): (ServerFault | BlindSpot)[] {
+  // No screen says what a blind spot means for alerts, so it is left for a check to tell.
+  if (!cursor) {
+    return [...faults];
+  }
+  // A right that is taken away during a session shows only as an empty list.
+  const hasEmptied =
+    clients.length === 0 &&
+    (cursor.clients.length > 0 || cursor.faults.includes('noClients'));
+  return [...faults, ...(hasEmptied ? (['noClients'] as const) : blindSpots)];
+}
 
 /** What changed since the cursor. The first check only sets it. */
 export function findAlerts(
@@ -170,6 +210,7 @@ export function findAlerts(
   // Every client reads offline for a while after the server restarts.
   const allOffline =
     wereOnline > 1 && !clients.some(({ report }) => report.online);
+  const latestSeen = cursor ? latestSeenBy(cursor) : 0;
   const alerts: Alert[] = [];
 
   const nextMarks = clients.map(client => {
@@ -183,7 +224,7 @@ export function findAlerts(
       alerts.push(
         ...clientAlerts(
           client,
-          before ?? firstMark(after),
+          before ?? firstMark(after, latestSeen),
           after,
           cursor,
           view,
@@ -194,30 +235,24 @@ export function findAlerts(
   });
 
   if (cursor && allOffline && !cursor.allOffline) {
-    alerts.push(
-      serverAlert(
-        `allOffline/${view.now}`,
-        'All clients are offline',
-        'The server may have just restarted, or lost its network',
-      ),
-    );
+    alerts.push(troubleAlert('allOffline', view.now));
   }
-  for (const fault of view.faults) {
+  const faults = troublesOf(cursor, view);
+  for (const fault of faults) {
     if (cursor && !cursor.faults.includes(fault)) {
-      const { title, detail } = FAULT_WORDS[fault];
-      alerts.push(serverAlert(`${fault}/${view.now}`, title, detail));
+      alerts.push(troubleAlert(fault, view.now));
     }
   }
   return {
     alerts,
     cursor: {
-      log: view.newestErrorRow,
+      log: view.errorsReadTo,
       oldUpTo: cursor?.oldUpTo ?? {
-        log: view.newestErrorRow.time,
+        log: view.errorsReadTo.time,
         liveLog: view.now,
       },
       clients: nextMarks,
-      faults: [...view.faults],
+      faults,
       allOffline,
     },
   };

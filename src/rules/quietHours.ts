@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import type { QuietHours } from '../types/settings';
 import { formatClock } from './format';
+import { MINUTE } from './time';
 
 export const DEFAULT_QUIET_HOURS: QuietHours = { start: '22:00', end: '07:00' };
 
@@ -38,9 +39,13 @@ export function quietUntil(
     return null;
   }
   const day = clock < end ? now : addDays(now, 1);
-  return set(day, {
+  const endAt = set(day, {
     ...splitClockTime(end),
     seconds: 0,
     milliseconds: 0,
-  }).getTime();
+  });
+  // In the hour that repeats when clocks go back, a time means its first passing.
+  const clockChange =
+    new Date(now).getTimezoneOffset() - endAt.getTimezoneOffset();
+  return endAt.getTime() + (endAt.getTime() > now ? 0 : clockChange * MINUTE);
 }

@@ -42,6 +42,7 @@ const alertCursorSchema = z.object({
   /** Failures up to these times came before the first check. */
   oldUpTo: z.object({ log: z.number(), liveLog: z.number() }),
   clients: z.array(clientMarkSchema),
+  /** The server's faults and the account's blind spots that have been told. */
   faults: z.array(z.string()),
   allOffline: z.boolean(),
 });

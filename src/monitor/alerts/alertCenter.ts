@@ -1,38 +1,25 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { CallQueue } from '../../api/callQueue';
 import type { AlertPermission, AlertSink } from '../../device/types';
-import { findAlerts, serverAlert } from '../../rules/alertChanges';
-import {
-  condenseAlerts,
-  isWanted,
-  tallyAlerts,
-} from '../../rules/alertSummary';
-import { describeProblem } from '../../rules/problemWords';
-import { quietUntil } from '../../rules/quietHours';
+import { findAlerts } from '../../rules/alertChanges';
+import { countMiss, signInAlerts } from '../../rules/serverAlerts';
 import { SECOND } from '../../rules/time';
-import {
-  alertRecordSchema,
-  type Alert,
-  type AlertRecord,
-} from '../../types/alert';
-import type { Problem } from '../../types/problem';
-import type { ServerProfile } from '../../types/server';
+import { problemOf, type Problem } from '../../types/problem';
 import type { Preferences } from '../preferences';
 import type { ServerMonitor } from '../serverMonitor';
 import type { Servers } from '../servers';
 import type { Documents } from '../storage/documents';
-import { LAST_CHECK_KEY, serverKey } from '../storage/keys';
-import { findRecovered, viewOf } from './fleetView';
+import { LAST_CHECK_KEY } from '../storage/keys';
+import { AlertLog } from './alertLog';
+import { BreakdownNotice } from './breakdownNotice';
+import { confirmFailures, viewOf } from './fleetView';
 import { QuietHold } from './quietHold';
+import { findRecovered } from './recovered';
 
 /** The system allows 30 s; the rest is for storing and notifying. */
 const NETWORK_TIME = 24 * SECOND;
-const MISSES_BEFORE_ALERT = 2;
-const MAX_LOGGED_ALERTS = 300;
-const NO_RECORD: AlertRecord = { cursor: null, misses: 0, sent: [] };
-
-type Findings = Partial<AlertRecord> & { alerts: Alert[] };
+/** For what the network deadline does not bound: the keychain, and a check in front. */
+const WAITING_TIME = 27 * SECOND;
 
 export interface AlertState {
   permission: AlertPermission | null;
@@ -47,7 +34,8 @@ export class AlertCenter {
   }));
   readonly quietHold: QuietHold;
 
-  private readonly turns = new CallQueue();
+  private readonly log: AlertLog;
+  private readonly breakdown: BreakdownNotice;
   private readonly seeded = new WeakSet<ServerMonitor>();
 
   constructor(
@@ -57,20 +45,20 @@ export class AlertCenter {
     private readonly servers: Servers,
   ) {
     this.quietHold = new QuietHold(sink, documents, preferences);
+    this.breakdown = new BreakdownNotice(sink, documents, preferences);
+    this.log = new AlertLog(
+      sink,
+      documents,
+      preferences,
+      servers.profiles,
+      this.quietHold,
+    );
   }
 
   async check(): Promise<void> {
-    const deadline = Date.now() + NETWORK_TIME;
-    await Promise.all([this.preferences.load(), this.servers.load()]);
-    // The time zone may have changed since the summary was scheduled.
-    await this.quietHold.update().catch(() => {});
-    await Promise.allSettled(
-      this.servers.profiles.list.map(({ id }) =>
-        this.checkServer(id, deadline),
-      ),
+    await this.breakdown.update(
+      await this.checkAll().then(() => null, problemOf),
     );
-    this.store.setState({ lastCheckAt: Date.now() });
-    await this.documents.write({ [LAST_CHECK_KEY]: Date.now() });
   }
 
   /** Sets a new server's cursor from its first refresh, so that the first check misses nothing. */
@@ -78,159 +66,112 @@ export class AlertCenter {
     const view = this.seeded.has(monitor) ? null : viewOf(monitor);
     if (view) {
       this.seeded.add(monitor);
-      await this.record(serverId, ({ cursor }) =>
+      await this.log.report(serverId, ({ cursor }) =>
         cursor || monitor.closed ? null : findAlerts(null, view),
       );
     }
   }
 
   async forget(serverId: string): Promise<void> {
-    const key = serverKey(serverId, 'alerts');
-    await this.turns.add(() =>
-      this.documents.removeWhere(stored => stored.startsWith(key)),
-    );
-    await this.quietHold.update(tallies =>
-      tallies.filter(tally => tally.serverId !== serverId),
-    );
+    try {
+      await this.log.forget(serverId);
+    } finally {
+      await this.quietHold.update(tallies =>
+        tallies.filter(tally => tally.serverId !== serverId),
+      );
+    }
   }
 
   async readState(): Promise<void> {
     this.store.setState({ permission: await this.sink.permission() });
-    const lastCheckAt = await this.documents.readOrDiscard(
+    const stored = await this.documents.readOrDiscard(
       LAST_CHECK_KEY,
       z.number(),
     );
-    this.store.setState({ lastCheckAt: lastCheckAt ?? null });
+    this.store.setState(({ lastCheckAt }) => ({
+      lastCheckAt: lastCheckAt ?? stored ?? null,
+    }));
   }
 
   async requestPermission(): Promise<void> {
     this.store.setState({ permission: await this.sink.requestPermission() });
   }
 
-  private async checkServer(serverId: string, deadline: number): Promise<void> {
-    const monitor = this.servers.monitorOf(serverId);
-    await monitor?.inBackground(deadline, () =>
-      this.compare(serverId, monitor),
+  private async checkAll(): Promise<void> {
+    const startedAt = Date.now();
+    await this.preferences.load();
+    await this.servers.load();
+    // The time zone may have changed since the summary was scheduled.
+    await this.quietHold.update().catch(() => {});
+    const checks = this.servers.profiles.list.map(({ id }) =>
+      this.checkServer(id, startedAt),
     );
-    await this.record(serverId, (_, { access, lastTestAt }) =>
-      access === 'signedIn'
-        ? null
-        : {
-            alerts: [
-              serverAlert(
-                `signIn/${lastTestAt}`,
-                'Sign in again',
-                'Alerts are paused until you sign in',
-              ),
-            ],
-          },
+    // One server's failure must not end the task while the others are at work.
+    await Promise.allSettled(checks);
+    await Promise.all(checks);
+    this.store.setState({ lastCheckAt: Date.now() });
+    await this.documents.write({ [LAST_CHECK_KEY]: Date.now() });
+  }
+
+  private async checkServer(
+    serverId: string,
+    startedAt: number,
+  ): Promise<void> {
+    const monitor = this.servers.monitorOf(serverId);
+    if (monitor) {
+      const problem = await giveUpAt(
+        startedAt + WAITING_TIME,
+        monitor.inBackground(startedAt + NETWORK_TIME, () =>
+          this.compare(serverId, monitor),
+        ),
+      );
+      await this.log.report(serverId, ({ misses }) =>
+        problem && !monitor.closed
+          ? countMiss(misses, problem, Date.now())
+          : null,
+      );
+    }
+    await this.log.report(serverId, (_, profile) =>
+      profile.access === 'signedIn' ? null : { alerts: signInAlerts(profile) },
     );
   }
 
+  /** Resolves to the reason if the server could not be read. */
   private async compare(
     serverId: string,
     monitor: ServerMonitor,
-  ): Promise<void> {
+  ): Promise<Problem | null> {
     const problem = await monitor.refresh();
     const view = viewOf(monitor);
     if (!view) {
-      await this.record(serverId, record =>
-        monitor.closed ? null : missed(record, problem),
-      );
-      return;
+      return problem ?? { kind: 'unexpected' };
     }
-    const since = (await this.readRecord(serverId)).cursor?.log;
-    const recovered = since
-      ? await findRecovered(monitor, view, since).catch(() => null)
-      : view.recovered;
-    // Rows whose texts could not be read stay new for the next check.
-    const fullView = recovered
-      ? { ...view, recovered }
-      : { ...view, newestErrorRow: since ?? view.newestErrorRow };
-    await this.record(serverId, ({ cursor }) =>
-      monitor.closed ? null : { ...findAlerts(cursor, fullView), misses: 0 },
-    );
-  }
-
-  private async readRecord(serverId: string): Promise<AlertRecord> {
-    return (
-      (await this.documents.readOrDiscard(
-        serverKey(serverId, 'alerts'),
-        alertRecordSchema,
-      )) ?? NO_RECORD
-    );
-  }
-
-  /** The record moves on only after delivery, so a crash between them repeats and never loses. */
-  private record(
-    serverId: string,
-    find: (record: AlertRecord, profile: ServerProfile) => Findings | null,
-  ): Promise<void> {
-    return this.turns.add(async () => {
-      const record = await this.readRecord(serverId);
-      const profile = this.servers.profiles.find(serverId);
-      const findings =
-        profile && profile.access !== 'signedOut'
-          ? find(record, profile)
-          : null;
-      if (!profile || !findings) {
-        return;
-      }
-      const { alerts, ...progress } = findings;
-      const sentKeys = new Set(record.sent.map(({ key }) => key));
-      const fresh = alerts.filter(
-        alert =>
-          !sentKeys.has(alert.key) &&
-          isWanted(alert, this.preferences.settings),
-      );
-      await this.deliver(fresh, profile);
-      const sent = [
-        ...record.sent,
-        ...fresh.map(({ key }) => ({ key, sentAt: Date.now() })),
-      ];
-      await this.documents.write({
-        [serverKey(serverId, 'alerts')]: {
-          ...record,
-          ...progress,
-          sent: sent.slice(-MAX_LOGGED_ALERTS),
-        },
-      });
+    const last = (await this.log.read(serverId)).cursor;
+    const past = last && (await findRecovered(monitor, view, last.log));
+    if (last) {
+      await confirmFailures(monitor, last, view).catch(() => {});
+    }
+    await this.log.report(serverId, ({ cursor }) => {
+      // The clients may be better known by now, or refreshed by another check.
+      const { clients } = viewOf(monitor) ?? view;
+      return monitor.closed
+        ? null
+        : { ...findAlerts(cursor, { ...view, ...past, clients }), misses: 0 };
     });
-  }
-
-  private async deliver(
-    alerts: Alert[],
-    profile: ServerProfile,
-  ): Promise<void> {
-    if (
-      alerts.length > 0 &&
-      quietUntil(this.preferences.settings.quietHours, Date.now()) !== null
-    ) {
-      await this.quietHold.update(tallies =>
-        tallyAlerts(tallies, alerts, profile),
-      );
-      return;
-    }
-    for (const { title, body, key } of condenseAlerts(alerts, profile)) {
-      await this.sink.notify(title, body, key, profile.id);
-    }
+    return null;
   }
 }
 
-function missed(record: AlertRecord, problem: Problem | null): Findings {
-  const misses = record.misses + 1;
-  const reason = describeProblem(problem ?? { kind: 'unexpected' });
-  return {
-    misses,
-    alerts:
-      misses === MISSES_BEFORE_ALERT
-        ? [
-            serverAlert(
-              `missed/${Date.now()}`,
-              'Server could not be checked',
-              reason,
-            ),
-          ]
-        : [],
-  };
+/** A second guard only: Android runs no timers while a living app is in the background. */
+function giveUpAt(
+  time: number,
+  work: Promise<Problem | null>,
+): Promise<Problem | null> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => resolve({ kind: 'unreachable', cause: 'timeout' }),
+      time - Date.now(),
+    );
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }

@@ -23,6 +23,8 @@ export class QuietHold {
   /** Applies a change to what is held, and brings the summary in line with the settings. */
   update(change: Change = tallies => tallies): Promise<void> {
     return this.turns.add(async () => {
+      // The defaults have no quiet hours, and would release what is held.
+      await this.preferences.load();
       const now = Date.now();
       const { settings } = this.preferences;
       const stored = await this.documents.readOrDiscard(
@@ -40,10 +42,14 @@ export class QuietHold {
         sameItems(tallies, held?.tallies ?? []) &&
         dueAt === (held?.dueAt ?? null)
       ) {
+        if (stored && !held) {
+          await this.documents.write({ [HELD_ALERTS_KEY]: null });
+        }
         return;
       }
 
-      const key = held?.summaryKey ?? `quiet/${now}`;
+      // If storage refuses the key, the next check still replaces this summary.
+      const key = held?.summaryKey ?? `quiet/${dueAt ?? now}`;
       const { title, body } = summariseHeld(tallies);
       const [serverId = null, secondServer] = new Set(
         tallies.map(tally => tally.serverId),

@@ -75,7 +75,12 @@ export class Documents {
           partKey(key, index),
         );
         Object.assign(entries, await this.storage.read(keys));
-        return decode(keys.map(part => entries[part]).join(''), schema);
+        const texts = keys.map(part => entries[part]);
+        // What is left without a part can still be valid JSON.
+        if (!texts.every(Boolean)) {
+          throw new DamagedDocument();
+        }
+        return decode(texts.join(''), schema);
       }
       const parsed = schema.safeParse(data);
       if (!parsed.success) {
@@ -111,7 +116,8 @@ export class Documents {
         Object.keys(before).filter(name => !(name in after)),
       );
       if (surplus.length > 0) {
-        await this.storage.remove(surplus);
+        // The documents are stored by now, and nothing reads a leftover part.
+        await this.storage.remove(surplus).catch(() => {});
       }
     });
   }

@@ -1,0 +1,176 @@
+/** @jest-environment ./test/berlinEnvironment.js */
+import { HOUR, MINUTE } from '../../../../fake-server';
+import {
+  fail,
+  nextCheck,
+  pass,
+  relaunch,
+  serveClients,
+  takeShown,
+  watch,
+} from '../../../../test/alerts';
+import { asyncStorage, notifications } from '../../../../test/native';
+import { addServer } from '../../../../test/phone';
+import { quietUntil } from '../../../rules/quietHours';
+
+const NIGHT = { start: '22:00', end: '07:00' };
+const ONE_HELD = '1 alert during quiet hours | Office: 1 backup failed (pc)';
+
+const dueTimes = () =>
+  [...notifications.scheduled.values()].map(({ trigger }) => trigger.timestamp);
+
+async function holdFailure(evening = '2027-01-06T23:00+01:00') {
+  jest.setSystemTime(Date.parse(evening));
+  const server = await serveClients(['pc', 'nas']);
+  const app = await watch(server);
+  await app.core.updateSettings({ quietHours: NIGHT });
+  fail(server);
+  expect(await nextCheck(app.core)).toEqual([]);
+  return { server, ...app };
+}
+
+test.each([
+  ['forward', '2027-03-27T22:00+01:00', '2027-03-28T07:00+02:00', 8],
+  ['back', '2027-10-30T22:00+02:00', '2027-10-31T07:00+01:00', 10],
+])(
+  'A5: one summary at 07:00, over restarts and clocks going %s',
+  async (_, evening, morningText, hours) => {
+    const morning = Date.parse(morningText);
+    expect(new Date(evening).getHours()).toBe(22);
+    expect(new Date(morning).getHours()).toBe(7);
+    expect(morning - Date.parse(evening)).toBe(hours * HOUR);
+
+    let { server, core } = await holdFailure(evening);
+    server.clients.update('nas', { online: false });
+    while (Date.now() + HOUR < morning) {
+      pass(45 * MINUTE);
+      core = relaunch(core);
+      expect(await nextCheck(core)).toEqual([]);
+      expect(dueTimes()).toEqual([morning]);
+    }
+    jest.setSystemTime(morning - 1);
+    expect(takeShown()).toEqual([]);
+
+    jest.setSystemTime(morning);
+    expect(takeShown()).toEqual([
+      '2 alerts during quiet hours | Office: 1 backup failed (pc)\nOffice: 1 client went offline (nas)',
+    ]);
+    expect(await nextCheck(relaunch(core))).toEqual([]);
+  },
+);
+
+test.each([
+  ['22:00', '07:00', '2027-01-06T21:59+01:00', null],
+  ['22:00', '07:00', '2027-01-06T22:00+01:00', '2027-01-07T07:00+01:00'],
+  ['22:00', '07:00', '2027-01-07T00:00+01:00', '2027-01-07T07:00+01:00'],
+  ['22:00', '07:00', '2027-01-07T07:00+01:00', null],
+  ['22:00', '00:00', '2027-01-06T23:59+01:00', '2027-01-07T00:00+01:00'],
+  ['12:00', '14:00', '2027-01-06T13:00+01:00', '2027-01-06T14:00+01:00'],
+  ['12:00', '14:00', '2027-01-06T15:00+01:00', null],
+  ['12:00', '12:00', '2027-01-06T12:00+01:00', null],
+  // 02:30 does not exist on the first of these nights, and comes twice on the second.
+  ['22:00', '02:30', '2027-03-28T01:00+01:00', '2027-03-28T03:30+02:00'],
+  ['22:00', '02:30', '2027-10-31T02:15+02:00', '2027-10-31T02:30+02:00'],
+  ['22:00', '02:30', '2027-10-31T02:15+01:00', '2027-10-31T02:30+01:00'],
+])('%s to %s, at %s, last until %s', (start, end, now, until) => {
+  expect(quietUntil({ start, end }, Date.parse(now))).toBe(
+    until && Date.parse(until),
+  );
+});
+
+test('a quiet night has no summary, and the next night starts afresh', async () => {
+  const { server, core } = await holdFailure();
+  pass(8 * HOUR);
+  expect(await nextCheck(core)).toEqual([ONE_HELD]);
+  expect(asyncStorage.entries().heldAlerts).not.toContain('Office');
+
+  pass(15 * HOUR);
+  expect(await nextCheck(core)).toEqual([]);
+  expect(dueTimes()).toEqual([]);
+  fail(server);
+  expect(await nextCheck(core)).toEqual([]);
+  pass(9 * HOUR);
+  expect(takeShown()).toEqual([ONE_HELD]);
+});
+
+test('a new end moves the summary', async () => {
+  const { core } = await holdFailure();
+  await core.updateSettings({ quietHours: { ...NIGHT, end: '09:30' } });
+  expect(dueTimes()).toEqual([Date.parse('2027-01-07T09:30+01:00')]);
+  expect(takeShown()).toEqual([]);
+});
+
+test.each([null, { start: '01:00', end: '07:00' }])(
+  'changing the hours to %j releases the summary at once',
+  async quietHours => {
+    const { core } = await holdFailure();
+    await core.updateSettings({ quietHours });
+    expect(takeShown()).toEqual([ONE_HELD]);
+    expect(dueTimes()).toEqual([]);
+    expect(await nextCheck(core)).toEqual([]);
+  },
+);
+
+test('turning a toggle off takes its alerts out of the summary', async () => {
+  const { core } = await holdFailure();
+  await core.updateSettings({ failure: false });
+  expect(dueTimes()).toEqual([]);
+  expect(takeShown()).toEqual([]);
+});
+
+test.each(['signOut', 'remove'])(
+  '%s takes a server out of the summary, and the last one cancels it',
+  async leave => {
+    const { core, id } = await holdFailure();
+    const home = await serveClients(['laptop']);
+    const { id: homeId } = await addServer(core, home, { name: 'Home' });
+    pass(MINUTE);
+    fail(home, 'laptop');
+    await nextCheck(core);
+    const summary = () => [...notifications.scheduled.values()][0].notification;
+    expect(summary().title).toBe('2 alerts during quiet hours');
+    expect(summary().data).toEqual({});
+
+    await core.servers[leave](id);
+    expect(summary()).toMatchObject({
+      body: 'Home: 1 backup failed (laptop)',
+      data: { serverId: homeId },
+    });
+    await core.servers[leave](homeId);
+    expect(dueTimes()).toEqual([]);
+    expect(takeShown()).toEqual([]);
+  },
+);
+
+test('a server deleted after its summary leaves nothing in storage', async () => {
+  const { core, id } = await holdFailure();
+  pass(9 * HOUR);
+  await core.servers.remove(id);
+  expect(asyncStorage.dump()).not.toContain(id);
+});
+
+test('settings that cannot be read do not release the summary', async () => {
+  const { core } = await holdFailure();
+  const restarted = relaunch(core);
+  asyncStorage.fail('read', 1);
+  expect(await nextCheck(restarted)).not.toContain(ONE_HELD);
+  expect(dueTimes()).toHaveLength(1);
+});
+
+test.each([
+  ['the system refuses the summary', notifications, 'schedule'],
+  ['storage refuses it', asyncStorage, 'write'],
+])('an alert is held once although %s at first', async (_, part, step) => {
+  jest.setSystemTime(Date.parse('2027-01-06T23:00+01:00'));
+  const server = await serveClients();
+  const { core } = await watch(server);
+  await core.updateSettings({ quietHours: NIGHT });
+  fail(server);
+  part.fail(step);
+  expect(await nextCheck(core)).toEqual([]);
+  part.recover();
+  expect(await nextCheck(core)).toEqual([]);
+
+  pass(8 * HOUR);
+  expect(takeShown()).toEqual([ONE_HELD]);
+});

@@ -1,0 +1,247 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Appearance, Linking, StyleSheet, TextInput } from 'react-native';
+import App from '../../../../App';
+import { HOUR } from '../../../../fake-server';
+import { fail, nextCheck, pass, serveClients } from '../../../../test/alerts';
+import {
+  button,
+  choose,
+  closeApp,
+  fillForm,
+  flip,
+  openApp,
+  openDashboard,
+  press,
+  restartApp,
+} from '../../../../test/app';
+import { complete, settle, until } from '../../../../test/clock';
+import {
+  appState,
+  asyncStorage,
+  backgroundFetch,
+  notifications,
+} from '../../../../test/native';
+import { launchCore } from '../../../../test/phone';
+import { storage } from '../../../device/storage';
+import { DARK, LIGHT } from '../../../theme/palette';
+
+const TOGGLES = ['Completion', 'Failure', 'Status change'];
+
+const radio = name => screen.getByRole('radio', { name });
+const toggle = name => screen.getByRole('switch', { name });
+const inkOf = text =>
+  StyleSheet.flatten(screen.getByText(text).props.style).color;
+
+async function openSettings() {
+  const core = await openApp();
+  await press('Settings');
+  return core;
+}
+
+async function reopenSettings() {
+  await restartApp();
+  await press('Settings');
+}
+
+async function leaveAndReturn(meanwhile) {
+  await act(async () => appState.set('background'));
+  await meanwhile();
+  await act(async () => appState.set('active'));
+  await settle();
+}
+
+async function pickTime(row, hours, minutes, answer = 'Set') {
+  await press(button(row));
+  await press('toggle keyboard');
+  for (const [index, text] of [hours, minutes].entries()) {
+    const input = screen.UNSAFE_getAllByType(TextInput)[index];
+    await act(async () => input.props.onChangeText(text));
+  }
+  await press(answer);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a theme applies at once, to the native window too', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await openSettings();
+  expect(radio('System')).toBeChecked();
+  expect(inkOf('Failure')).toBe(LIGHT.text);
+
+  await press(radio('Dark'));
+  expect(inkOf('Failure')).toBe(DARK.text);
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  await press(radio('System'));
+  expect(inkOf('Failure')).toBe(LIGHT.text);
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
+});
+
+test('nothing is drawn before the stored theme is known', async () => {
+  await openSettings();
+  await press(radio('Dark'));
+  closeApp();
+
+  const { read } = storage;
+  let answer;
+  const slowRead = new Promise(resolve => (answer = resolve));
+  jest.spyOn(storage, 'read').mockImplementation(async keys => {
+    await (keys.includes('settings') && slowRead);
+    return read(keys);
+  });
+  render(<App core={launchCore()} />);
+  await settle();
+  expect(screen.queryByText(/./)).toBeNull();
+  expect(JSON.stringify(screen.toJSON())).not.toContain('backgroundColor');
+
+  answer();
+  await settle();
+  expect(inkOf('No servers yet')).toBe(DARK.text);
+});
+
+test('each toggle is kept over a restart, and silences its alerts', async () => {
+  const server = await serveClients();
+  const core = await openDashboard(server);
+  await choose('menu', 'Settings');
+  await flip('Failure');
+  await flip('Completion');
+  pass(HOUR);
+  server.history.record('pc', { kind: 'incr_image' });
+  fail(server);
+  server.clients.update('pc', { online: false });
+  expect(await nextCheck(core)).toEqual([
+    expect.stringMatching(/^pc is offline/),
+  ]);
+
+  await reopenSettings();
+  expect(TOGGLES.map(name => toggle(name).props.value)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
+
+test('the frequency reaches the scheduler, at once and at launch', async () => {
+  await openSettings();
+  expect(radio('15 min')).toBeChecked();
+  await press(radio('60 min'));
+  expect(backgroundFetch.config.minimumFetchInterval).toBe(60);
+  const stored = asyncStorage.entries().settings;
+  await press(radio('30 min'));
+  expect(backgroundFetch.config.minimumFetchInterval).toBe(30);
+
+  asyncStorage.database('backup-monitor').set('settings', stored);
+  await reopenSettings();
+  expect(radio('60 min')).toBeChecked();
+  expect(backgroundFetch.config.minimumFetchInterval).toBe(60);
+});
+
+test('quiet hours are set with the picker, and kept', async () => {
+  await openSettings();
+  expect(screen.queryByText('Start')).toBeNull();
+  await flip('Hold alerts');
+
+  await pickTime('22:00', '23', '05');
+  await pickTime('07:00', '1', '1', 'Cancel');
+  await pickTime('07:00', '6', '30');
+  await reopenSettings();
+  expect(button('Start')).toHaveTextContent(/23:05/);
+
+  await pickTime('06:30', '23', '05');
+  expect(screen.getByText(/nothing is held/)).toBeOnTheScreen();
+  await flip('Hold alerts');
+  expect(screen.queryByText('Start')).toBeNull();
+});
+
+test('a time that does not exist never damages the settings', async () => {
+  await openSettings();
+  await press(radio('Dark'));
+  await flip('Hold alerts');
+  await pickTime('22:00', '99', '99');
+
+  await reopenSettings();
+  expect(radio('Dark')).toBeChecked();
+  expect(button('Start')).toHaveTextContent(/([01]\d|2[0-3]):[0-5]\d/);
+});
+
+test('a denied permission shows a banner and disables the toggles until it is given', async () => {
+  notifications.permission = 'denied';
+  const openSystemSettings = jest
+    .spyOn(Linking, 'openSettings')
+    .mockResolvedValue();
+  await openSettings();
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  TOGGLES.forEach(name => expect(toggle(name).props.disabled).toBe(true));
+
+  await press('Open system settings');
+  expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  await leaveAndReturn(() => (notifications.permission = 'granted'));
+
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+  expect(button('Allowed')).toBeOnTheScreen();
+  TOGGLES.forEach(name => expect(toggle(name).props.disabled).toBe(false));
+});
+
+test('permission is asked after the first server is saved, and only then', async () => {
+  notifications.permission = 'notAsked';
+  const server = await serveClients();
+  await openApp();
+  await fillForm(server);
+  await press('Test connection');
+  await until(() => screen.getByTestId('test-result'));
+  expect(notifications.permissionRequests).toBe(0);
+
+  await press('Save');
+  await until(() => screen.getByTestId('menu'));
+  expect(notifications.permissionRequests).toBe(1);
+
+  await restartApp();
+  await fillForm(await serveClients(), { name: 'Home' });
+  await press('Save');
+  await until(() => screen.getByTestId('menu'));
+  expect(notifications.permissionRequests).toBe(1);
+});
+
+test('permission can be asked from Settings', async () => {
+  notifications.permission = 'notAsked';
+  notifications.answer = 'denied';
+  await openSettings();
+  await press(button('Not asked yet'));
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('the time of the last check is shown, after a restart too', async () => {
+  await openSettings();
+  expect(screen.getByText('None yet')).toBeOnTheScreen();
+
+  await leaveAndReturn(() => complete(backgroundFetch.wake()));
+  expect(screen.getByText('Today 12:00')).toBeOnTheScreen();
+  pass(24 * HOUR);
+  await reopenSettings();
+  expect(screen.getByText('Yesterday 12:00')).toBeOnTheScreen();
+});
+
+test('a failed write is shown, and the screen keeps to what is stored', async () => {
+  await openSettings();
+  await flip('Completion');
+  asyncStorage.fail('write');
+  await flip('Failure');
+  expect(screen.getByText(/storage could not be used/)).toBeOnTheScreen();
+  expect(toggle('Failure').props.value).toBe(true);
+
+  asyncStorage.recover();
+  await flip('Failure');
+  await reopenSettings();
+  expect(toggle('Completion').props.value).toBe(false);
+  expect(toggle('Failure').props.value).toBe(false);
+});
+
+test('settings that could not be read at launch are not written over', async () => {
+  await openSettings();
+  await press(radio('Dark'));
+  asyncStorage.fail('read', 1);
+  await reopenSettings();
+
+  await flip('Failure');
+  expect(radio('Dark')).toBeChecked();
+  expect(toggle('Failure').props.value).toBe(false);
+});

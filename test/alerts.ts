@@ -1,0 +1,49 @@
+// Shared by the tests of the background check.
+import { MINUTE } from '../fake-server';
+import { complete } from './clock';
+import { notifications } from './native';
+import { addServer, kill, launchCore, serve } from './phone';
+
+export const pass = ms => jest.setSystemTime(Date.now() + ms);
+
+/** What the phone has shown since the last call, as "title | body". */
+export function takeShown() {
+  notifications.deliverDue();
+  return notifications.history
+    .splice(0)
+    .map(({ title, body }) => `${title} | ${body}`);
+}
+
+/** Lets a period pass, runs the check, and gives what was shown. */
+export async function nextCheck(core) {
+  pass(15 * MINUTE);
+  await complete(core.check());
+  return takeShown();
+}
+
+/** A server whose clients stay fresh for days. */
+export async function serveClients(names = ['pc'], options = {}) {
+  const server = await serve(options);
+  server.intervals.incr_file = '86400';
+  names.forEach(name => server.clients.add(name));
+  return server;
+}
+
+/** An app that saved this server as "Office" a minute ago. */
+export async function watch(server, overrides = {}) {
+  const core = launchCore();
+  const saved = await addServer(core, server, overrides);
+  pass(MINUTE);
+  return { core, ...saved };
+}
+
+export function relaunch(core) {
+  kill(core);
+  return launchCore();
+}
+
+export const fail = (server, client = 'pc', error = 'Disk is full') =>
+  server.history.record(client, { outcome: 'failed', error });
+
+export const numbered = count =>
+  Array.from({ length: count }, (_, index) => `pc${index + 1}`);
