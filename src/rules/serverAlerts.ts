@@ -1,13 +1,10 @@
-import type { Alert } from '../types/alert';
+import type { Alert, BlindSpot } from '../types/alert';
 import type { Client } from '../types/client';
 import type { Problem } from '../types/problem';
 import type { Rights, ServerFault, ServerProfile } from '../types/server';
 import { describeProblem, FAULT_WORDS } from './problemWords';
 
 const MISSES_BEFORE_ALERT = 2;
-
-/** What an account's rights keep the check from seeing. */
-export type BlindSpot = 'noClients' | 'noLogs';
 
 const TROUBLE_WORDS = {
   ...FAULT_WORDS,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { logMarkSchema } from './log';
+import type { Client, Failure } from './client';
+import { logMarkSchema, type LogMark } from './log';
+import type { ServerFault } from './server';
 
 /** Most urgent first. */
 const topicSchema = z.enum([
@@ -21,6 +23,24 @@ export interface Alert {
   subject: string;
   title: string;
   body: string;
+}
+
+/** What an account's rights keep the check from seeing. */
+export type BlindSpot = 'noClients' | 'noLogs';
+
+export type RecoveredFailure = Failure & { clientId: number };
+
+/** One server as a check finds it. */
+export interface FleetView {
+  clients: readonly Client[];
+  faults: readonly ServerFault[];
+  blindSpots: readonly BlindSpot[];
+  /** The newest row with errors that this view accounts for. */
+  errorsReadTo: LogMark;
+  /** Failures since the last check that a success has already replaced, newest first. */
+  recovered: readonly RecoveredFailure[];
+  /** On the server's clock. */
+  now: number;
 }
 
 const clientMarkSchema = z.object({

@@ -67,7 +67,9 @@ export class AlertCenter {
     if (view) {
       this.seeded.add(monitor);
       await this.log.report(serverId, ({ cursor }) =>
-        cursor || monitor.closed ? null : findAlerts(null, view),
+        cursor || monitor.closed
+          ? null
+          : findAlerts(null, view, this.preferences.settings),
       );
     }
   }
@@ -154,9 +156,13 @@ export class AlertCenter {
     await this.log.report(serverId, ({ cursor }) => {
       // The clients may be better known by now, or refreshed by another check.
       const { clients } = viewOf(monitor) ?? view;
+      const { settings } = this.preferences;
       return monitor.closed
         ? null
-        : { ...findAlerts(cursor, { ...view, ...past, clients }), misses: 0 };
+        : {
+            ...findAlerts(cursor, { ...view, ...past, clients }, settings),
+            misses: 0,
+          };
     });
     return null;
   }

@@ -1,7 +1,7 @@
-import { unconfirmedFailures, type FleetView } from '../../rules/alertChanges';
+import { unconfirmedFailures } from '../../rules/clientAlerts';
 import { markOf } from '../../rules/kinds';
 import { blindSpotsOf } from '../../rules/serverAlerts';
-import type { AlertCursor } from '../../types/alert';
+import type { AlertCursor, FleetView } from '../../types/alert';
 import type { ServerMonitor } from '../serverMonitor';
 
 /** Any more are told as failures, since a false alarm is better than a late one. */

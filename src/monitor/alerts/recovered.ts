@@ -1,5 +1,4 @@
 import { MAX_FILTER_IDS, type ServerApi } from '../../api/serverApi';
-import type { FleetView, RecoveredFailure } from '../../rules/alertChanges';
 import {
   FAMILIES,
   isAfter,
@@ -7,6 +6,7 @@ import {
   markOf,
   newestFirst,
 } from '../../rules/kinds';
+import type { FleetView, RecoveredFailure } from '../../types/alert';
 import type { Client } from '../../types/client';
 import type { LogMark, LogPage, LogRow } from '../../types/log';
 import type { ServerMonitor } from '../serverMonitor';

@@ -245,6 +245,17 @@ test('more stops than a refresh reads are still not announced', async () => {
   await checkQuietly(relaunch(core));
 });
 
+test('with failure alerts off, all clients going offline is still a status change', async () => {
+  const server = await serveClients(numbered(2));
+  const { core } = await watch(server);
+  await core.updateSettings({ failure: false });
+  numbered(2).forEach(name => server.clients.update(name, { online: false }));
+  expect(await nextCheck(core)).toEqual([
+    expect.stringMatching(/^pc1 is offline/),
+    expect.stringMatching(/^pc2 is offline/),
+  ]);
+});
+
 describe('one server', () => {
   let server;
   let core;
