@@ -5,7 +5,6 @@ import type { Session } from '../api/session';
 import type { Device, Unsubscribe } from '../device/types';
 import { isActive } from '../rules/job';
 import { covers } from '../rules/kinds';
-import { SECOND } from '../rules/time';
 import type { BackupKind } from '../types/log';
 import { AppError, problemOf, type Problem } from '../types/problem';
 import { ClientMonitor, type RefreshOptions } from './clients/clientMonitor';
@@ -13,12 +12,9 @@ import { Ledger } from './clients/ledger';
 import { JobList } from './jobs/jobList';
 import { JobTracker } from './jobs/jobTracker';
 import { INITIAL_MONITOR_STATE, type MonitorState } from './monitorState';
+import { Polling } from './polling';
 import type { Documents } from './storage/documents';
 import { serverKey } from './storage/keys';
-import { Ticker } from './ticker';
-
-const REFRESH_PERIOD = 15 * SECOND;
-const POLL_PERIOD = 2 * SECOND;
 
 export interface MonitorOptions {
   serverId: string;
@@ -39,17 +35,10 @@ export class ServerMonitor {
   private readonly jobs: JobList;
   private readonly loaded: Promise<unknown>;
   private readonly refreshes = new CallQueue();
-  private readonly refreshTicker = new Ticker(REFRESH_PERIOD, () =>
-    this.refresh(),
-  );
-  private readonly pollTicker = new Ticker(POLL_PERIOD, () =>
-    this.pollIfNeeded(),
-  );
-  private readonly subscriptions: Unsubscribe[];
+  private readonly polling: Polling;
+  private readonly unsubscribe: Unsubscribe;
   private opening: Promise<Session> | null = null;
   private session: Session | null = null;
-  private watchers = 0;
-  private polling = false;
 
   constructor(private readonly options: MonitorOptions) {
     const { serverId, documents, device } = options;
@@ -73,36 +62,32 @@ export class ServerMonitor {
         statusProcesses: () => this.clients.statusProcesses(),
         onEnded: clientIds => {
           this.clients.setFinished(clientIds);
-          this.refreshTicker.hurry();
+          this.polling.refreshes.hurry();
         },
       },
       this.jobs,
     );
-    this.subscriptions = [
-      device.connected.subscribe(() => this.updatePolling()),
-      device.inFront.subscribe(inFront => {
-        if (inFront) {
-          this.session?.setDeadline(null);
-        }
-        this.updatePolling();
-      }),
-    ];
+    this.unsubscribe = device.inFront.subscribe(inFront => {
+      if (inFront) {
+        this.session?.setDeadline(null);
+      }
+    });
+    this.polling = new Polling(device, {
+      refresh: () => this.refresh(),
+      pollJobs: async () => this.tracker.needsPoll && this.tracker.poll(),
+      onResume: () => this.setState({ watchedSince: Date.now() }),
+      onPause: () => this.jobs.save(true),
+    });
     this.loaded = this.load();
   }
 
-  /** Polls while anything watches, the app is in front and there is a network. */
   watch(): Unsubscribe {
-    this.watchers += 1;
-    this.updatePolling();
-    return () => {
-      this.watchers -= 1;
-      this.updatePolling();
-    };
+    return this.polling.watch();
   }
 
   /** Resolves to the reason if the status or the logs could not be read. */
   refresh(options: RefreshOptions = {}): Promise<Problem | null> {
-    this.refreshTicker.postpone();
+    this.polling.refreshes.postpone();
     return this.refreshes.add(async () => {
       await this.loaded;
       const problem = await this.clients.refresh(options);
@@ -135,9 +120,9 @@ export class ServerMonitor {
       }
       throw error;
     }
-    this.pollTicker.hurry();
+    this.polling.jobPolls.hurry();
     if (this.session && !covers(this.session.grant.rights.progress, clientId)) {
-      this.refreshTicker.hurry();
+      this.polling.refreshes.hurry();
     }
   }
 
@@ -158,8 +143,8 @@ export class ServerMonitor {
   close({ logOut }: { logOut: boolean } = { logOut: false }): void {
     this.closed = true;
     this.jobs.close();
-    this.subscriptions.forEach(unsubscribe => unsubscribe());
-    this.updatePolling();
+    this.unsubscribe();
+    this.polling.close();
     if (logOut) {
       this.session?.logOut();
     } else {
@@ -177,7 +162,7 @@ export class ServerMonitor {
     this.setState({ rights: api?.rights ?? null });
     this.publishJobs();
     this.clients.publish();
-    this.pollTicker.hurry();
+    this.polling.jobPolls.hurry();
   }
 
   private async save(): Promise<void> {
@@ -191,37 +176,11 @@ export class ServerMonitor {
     }
   }
 
-  private updatePolling(): void {
-    const { connected, inFront } = this.options.device;
-    const polling =
-      !this.closed &&
-      this.watchers > 0 &&
-      inFront.current() &&
-      connected.current();
-    if (polling === this.polling) {
-      return;
-    }
-    this.polling = polling;
-    if (polling) {
-      this.setState({ watchedSince: Date.now() });
-    } else {
-      void this.jobs.save(true);
-    }
-    this.pollTicker.setOn(polling);
-    this.refreshTicker.setOn(polling);
-  }
-
   private noticeProcesses(): void {
     const wasIdle = !this.tracker.needsPoll;
     this.tracker.expectProcesses();
     if (wasIdle) {
-      this.pollTicker.hurry();
-    }
-  }
-
-  private async pollIfNeeded(): Promise<void> {
-    if (this.tracker.needsPoll) {
-      await this.tracker.poll();
+      this.polling.jobPolls.hurry();
     }
   }
 

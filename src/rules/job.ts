@@ -8,22 +8,25 @@ import type {
 } from '../types/job';
 import type { BackupKind } from '../types/log';
 import { familyOf } from './kinds';
-import { SECOND } from './time';
+import { MINUTE, SECOND } from './time';
 
 const SPEED_SAMPLES = 5;
 /** Over a longer pause between polls, the change in bytes is not a current speed. */
 const MAX_SAMPLE_GAP = 20 * SECOND;
-export const STOP_PATIENCE = 60 * SECOND;
+const STOP_PATIENCE = 60 * SECOND;
+const UNWATCHED_AFTER = MINUTE;
+/** A restarted server needs half a minute to find its clients, so no backup begins sooner. */
+export const RESTART_TIME = 25 * SECOND;
 
 export type Verdict = Pick<JobResult, 'outcome'> &
-  Partial<Omit<JobResult, 'at'>>;
+  Partial<Omit<JobResult, 'at'> & Pick<Job, 'volume'>>;
 
 export type JobEvent =
   | { type: 'baselineRead'; baseline: Partial<Baseline> }
   | { type: 'sending'; loginId: number }
   | { type: 'accepted'; loginId: number }
   | { type: 'listed'; processes: BackupProcess[]; loginId: number }
-  | { type: 'notListed' }
+  | { type: 'notListed'; isIdle: boolean }
   | { type: 'fileSeen'; name: string }
   | { type: 'stopAsked' }
   | { type: 'stopSent'; processId: number }
@@ -56,6 +59,8 @@ export function createJob(
     loginId: 0,
     processes: [],
     missedPolls: 0,
+    idlePolls: 0,
+    wasUnwatched: false,
     speeds: [],
     currentFile: null,
     baseline,
@@ -74,11 +79,15 @@ export const isActive = (job: Job): boolean =>
 export const isWaiting = (job: Job): boolean =>
   job.state === 'requested' && job.request !== 'unsent';
 
-type Lane = Pick<Job, 'clientId' | 'kind'>;
+export type Lane = Pick<Job, 'clientId' | 'kind'>;
 
 /** The server runs one client's jobs of one family in turn. */
 export const sharesLane = (a: Lane, b: Lane): boolean =>
   a.clientId === b.clientId && familyOf(a.kind) === familyOf(b.kind);
+
+/** The server has not listed it since it last did. */
+export const hasVanished = (job: Job): boolean =>
+  isActive(job) && job.missedPolls > 0;
 
 /** The process that is doing the work: a volume waits at 0% for its boot partitions. */
 export const workingProcess = (job: Job): BackupProcess | undefined =>
@@ -114,8 +123,13 @@ function listed(
   const working = processes.at(-1);
   const speed = working ? sampleSpeed(job, working, now) : null;
   const earlier = now - (job.listedAt ?? 0) > MAX_SAMPLE_GAP ? [] : job.speeds;
+  // After a restart another backup can have the same ids, so an earlier stop lapses.
+  const mayBeAnother =
+    job.loginId !== loginId && now - (job.listedAt ?? now) > RESTART_TIME;
   return {
     ...job,
+    ...(mayBeAnother &&
+      job.state === 'stopping' && { stopAskedAt: now - STOP_PATIENCE }),
     state: job.state === 'stopping' ? 'stopping' : 'running',
     kind: main?.kind ?? job.kind,
     volume: main?.volume ?? job.volume,
@@ -126,6 +140,25 @@ function listed(
     missedPolls: 0,
     speeds:
       speed === null ? earlier : [...earlier, speed].slice(-SPEED_SAMPLES),
+  };
+}
+
+function concluded(job: Job, verdict: Verdict, now: number): Job {
+  const { volume, ...result } = verdict;
+  return {
+    ...job,
+    state: FINAL_STATES[result.outcome],
+    volume: job.volume ?? volume ?? null,
+    processes: [],
+    speeds: [],
+    result: {
+      line: null,
+      warnings: 0,
+      log: null,
+      durationMs: null,
+      ...result,
+      at: now,
+    },
   };
 }
 
@@ -144,7 +177,13 @@ export function advanceJob(job: Job, event: JobEvent, now: number): Job {
     case 'listed':
       return listed(job, event.processes, event.loginId, now);
     case 'notListed':
-      return { ...job, polledAt: now, missedPolls: job.missedPolls + 1 };
+      return {
+        ...job,
+        polledAt: now,
+        missedPolls: job.missedPolls + 1,
+        idlePolls: event.isIdle ? job.idlePolls + 1 : 0,
+        wasUnwatched: job.wasUnwatched || now - job.polledAt > UNWATCHED_AFTER,
+      };
     case 'fileSeen':
       return { ...job, currentFile: event.name };
     case 'stopAsked':
@@ -154,20 +193,7 @@ export function advanceJob(job: Job, event: JobEvent, now: number): Job {
     case 'stopSent':
       return { ...job, stopSentTo: [...job.stopSentTo, event.processId] };
     case 'concluded':
-      return {
-        ...job,
-        state: FINAL_STATES[event.verdict.outcome],
-        processes: [],
-        speeds: [],
-        result: {
-          line: null,
-          warnings: 0,
-          log: null,
-          durationMs: null,
-          ...event.verdict,
-          at: now,
-        },
-      };
+      return concluded(job, event.verdict, now);
   }
 }
 

@@ -94,14 +94,17 @@ export function figuresOf(
   if (!process) {
     return { ...NO_FIGURES, phase: waitingPhase(job, now) };
   }
+  const phase = runningPhase(job, now);
   const isListed = job.missedPolls === 0;
+  // The server goes on estimating for a job that has been told to stop.
+  const isHeadingForEnd =
+    isListed && !process.paused && job.state !== 'stopping';
   const bytesPerSecond = isListed ? (job.speeds.at(-1) ?? null) : null;
   return {
-    phase: runningPhase(job, now),
+    phase,
     percent: job.processes[0]?.percent ?? null,
     bytesPerSecond,
-    etaMs:
-      isListed && !process.paused ? (process.etaMs ?? estimateEta(job)) : null,
+    etaMs: isHeadingForEnd ? (process.etaMs ?? estimateEta(job)) : null,
     doneBytes: process.doneBytes,
     totalBytes: process.totalBytes,
     speedHistory:

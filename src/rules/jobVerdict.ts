@@ -2,12 +2,15 @@ import type { ClientReport } from '../types/client';
 import type { Job } from '../types/job';
 import type { EarlyError, LogRow, RunSummary } from '../types/log';
 import { NO_BACKUP_PATHS } from './clientWords';
-import type { Verdict } from './job';
+import { RESTART_TIME, type Verdict } from './job';
+import { mayBeLost } from './jobMatching';
 import { familyOf, isAfter, lastSuccessOf, markOf } from './kinds';
-import { CLOCK_TOLERANCE, MINUTE, SECOND } from './time';
+import { CLOCK_TOLERANCE, SECOND } from './time';
 
-/** The server can take over 20 s to reach a client that it has just met. */
-const START_GRACE = 30 * SECOND;
+/** 30 s: the server can take over 20 s to reach a client that it has just met. */
+const IDLE_POLLS_IF_DOUBTFUL = 15;
+/** 10 minutes: the server also accepts starts that it then drops. */
+const IDLE_POLLS_IF_ACCEPTED = 300;
 
 export interface Run {
   row: LogRow;
@@ -18,7 +21,27 @@ export interface Circumstances {
   /** The current login. If it is not the job's, the server may have restarted. */
   loginId: number;
   clockOffset: number;
+  /** Another start of ours is waiting for the same client and family. */
+  hasRival: boolean;
+  now: number;
 }
+
+const lastKnownAt = (job: Job): number => job.listedAt ?? job.createdAt;
+
+/** Whether a server time is too early to belong to a backup that came after this job. */
+function isInItsTime(
+  job: Job,
+  time: number,
+  { clockOffset, now }: Circumstances,
+): boolean {
+  const limit = lastKnownAt(job) + RESTART_TIME;
+  // The first test holds even where the two clocks differ by a few minutes.
+  return now <= limit || time <= limit + clockOffset;
+}
+
+/** Only a file backup that has not got past indexing can fail without a stored log. */
+export const mayFailUnlogged = (job: Job): boolean =>
+  familyOf(job.kind) === 'file' && !job.processes[0]?.percent;
 
 /** The rows that could be this job's own, oldest first. */
 export function candidateRows(job: Job, rows: readonly LogRow[]): LogRow[] {
@@ -37,8 +60,8 @@ export function candidateRows(job: Job, rows: readonly LogRow[]): LogRow[] {
 
 export function isOwnRun(
   job: Job,
-  { summary }: Run,
-  { loginId, clockOffset }: Circumstances,
+  { row, summary }: Run,
+  circumstances: Circumstances,
 ): boolean {
   if (job.listedAt === null) {
     return !summary?.scheduled;
@@ -46,10 +69,10 @@ export function isOwnRun(
   if (job.volume && summary?.volume && job.volume !== summary.volume) {
     return false;
   }
-  // A restart kills a job with no row, so the next row would be a later job's.
+  // If a restart or an early error left no row, the next one is a later job's.
   return (
-    job.loginId === loginId ||
-    (summary?.beganAt ?? Infinity) <= job.listedAt + clockOffset + MINUTE
+    (job.loginId === circumstances.loginId && !mayFailUnlogged(job)) ||
+    isInItsTime(job, summary?.beganAt ?? row.time, circumstances)
   );
 }
 
@@ -60,6 +83,7 @@ export function verdictFromRuns(runs: readonly Run[]): Verdict | null {
     return {
       outcome: summary?.outcome ?? unread,
       line: summary?.line ?? null,
+      volume: summary?.volume ?? null,
       warnings: row.warnings,
       log: markOf(row),
       durationMs: summary?.beganAt
@@ -75,85 +99,94 @@ export function verdictFromRuns(runs: readonly Run[]): Verdict | null {
   );
 }
 
+/** `rows` are the client's stored logs: an early error that has one is judged by that. */
 export function verdictFromEarlyError(
   job: Job,
   earlyError: EarlyError | null,
-  { loginId, clockOffset }: Circumstances,
+  rows: readonly LogRow[],
+  circumstances: Circumstances,
 ): Verdict | null {
-  return earlyError &&
-    familyOf(job.kind) === 'file' &&
-    job.loginId === loginId &&
-    earlyError.time > job.baseline.earlyErrorAt &&
-    earlyError.time >= job.createdAt + clockOffset - CLOCK_TOLERANCE
+  const { loginId, clockOffset } = circumstances;
+  if (
+    !earlyError ||
+    earlyError.time <= job.baseline.earlyErrorAt ||
+    earlyError.time < job.createdAt + clockOffset - CLOCK_TOLERANCE ||
+    rows.some(
+      ({ family, errors, time }) =>
+        family === 'file' &&
+        errors > 0 &&
+        time >= earlyError.time &&
+        time <= earlyError.time + SECOND,
+    )
+  ) {
+    return null;
+  }
+  return job.loginId === loginId ||
+    isInItsTime(job, earlyError.time, circumstances)
     ? { outcome: 'failed', line: earlyError.line }
-    : null;
+    : { outcome: 'unknown' };
 }
 
-function hasSucceededSince(
+/** Null unless the client's last-backup time has moved since the job was created. */
+function verdictFromLastSuccess(
   job: Job,
   client: ClientReport | undefined,
-): boolean {
+  circumstances: Circumstances,
+): Verdict | null {
   const { lastSuccess, log } = job.baseline;
-  const latest = client ? lastSuccessOf(client, familyOf(job.kind)) : null;
-  return (
-    latest !== null &&
-    lastSuccess !== null &&
-    latest > lastSuccess &&
-    latest >= (log?.time ?? 0)
-  );
+  const family = familyOf(job.kind);
+  const began = client ? lastSuccessOf(client, family) : null;
+  if (!client || began === null || began <= (lastSuccess ?? 0)) {
+    return null;
+  }
+  // Where logs can be read, a success that has no row for this job is another's.
+  const isOwn =
+    log === null &&
+    (circumstances.hasRival
+      ? began < (job.listedAt ?? 0) + circumstances.clockOffset
+      : isInItsTime(job, began, circumstances));
+  if (!isOwn) {
+    return { outcome: 'unknown' };
+  }
+  return {
+    outcome:
+      family === 'file' && client.fileIssues > 0 ? 'issues' : 'succeeded',
+  };
 }
 
 /** For a job that ran and left no log. The report must be from after it vanished. */
 export function verdictWithoutLog(
   job: Job,
   client: ClientReport | undefined,
-  { loginId, clockOffset }: Circumstances,
+  circumstances: Circumstances,
 ): Verdict {
-  const mayHaveRestarted = job.loginId !== loginId;
-  if (hasSucceededSince(job, client) && client) {
-    const began = lastSuccessOf(client, familyOf(job.kind)) ?? 0;
-    const couldBeLaterJob =
-      began > (job.listedAt ?? 0) + clockOffset || job.baseline.log !== null;
-    if (!mayHaveRestarted || !couldBeLaterJob) {
-      return successOf(job, client);
-    }
-  }
-  if (mayHaveRestarted) {
-    return { outcome: 'unknown' };
+  const success = verdictFromLastSuccess(job, client, circumstances);
+  if (success || job.loginId !== circumstances.loginId) {
+    return success ?? { outcome: 'unknown' };
   }
   if (job.stopSentTo.length > 0) {
     return { outcome: 'stopped' };
   }
-  return familyOf(job.kind) === 'file' && client?.noBackupPaths
+  return mayFailUnlogged(job) && client?.noBackupPaths
     ? { outcome: 'failed', line: NO_BACKUP_PATHS }
     : { outcome: 'unknown' };
 }
-
-const successOf = (job: Job, client: ClientReport): Verdict => ({
-  outcome:
-    familyOf(job.kind) === 'file' && client.fileIssues > 0
-      ? 'issues'
-      : 'succeeded',
-});
 
 /** For a start that has shown no process and no log. Null while it may still run. */
 export function verdictWhileWaiting(
   job: Job,
   client: ClientReport | undefined,
-  server: Circumstances & { isIdle: boolean },
-  now: number,
+  circumstances: Circumstances,
 ): Verdict | null {
-  const logsAreHidden = job.baseline.log === null;
-  if (logsAreHidden && client && hasSucceededSince(job, client)) {
-    return successOf(job, client);
+  const hasLogs = job.baseline.log !== null;
+  const success = hasLogs
+    ? null
+    : verdictFromLastSuccess(job, client, circumstances);
+  const isDoubtful = mayBeLost(job, circumstances.loginId);
+  const patience = isDoubtful ? IDLE_POLLS_IF_DOUBTFUL : IDLE_POLLS_IF_ACCEPTED;
+  if (success || (client?.online && job.idlePolls < patience)) {
+    return success;
   }
-  // A restart drops the queue, and a start that got no answer may never have arrived.
-  const mayBeLost =
-    job.loginId !== server.loginId || job.request === 'unanswered';
-  const isLost =
-    mayBeLost && server.isIdle && now - job.createdAt > START_GRACE;
-  if (client?.online && !isLost) {
-    return null;
-  }
-  return { outcome: logsAreHidden ? 'unknown' : 'notStarted' };
+  const mayHaveRun = !hasLogs || (isDoubtful && job.wasUnwatched);
+  return { outcome: mayHaveRun ? 'unknown' : 'notStarted' };
 }

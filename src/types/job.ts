@@ -81,6 +81,10 @@ export const jobSchema = z.object({
   processes: z.array(processSchema),
   /** Polls in a row that did not list it. */
   missedPolls: z.number(),
+  /** Polls in a row in which a waiting start had nothing to wait for. */
+  idlePolls: z.number(),
+  /** Polling paused for so long that a waiting start could have run unseen. */
+  wasUnwatched: z.boolean(),
   /** Bytes per second at the last few polls, oldest first. */
   speeds: z.array(z.number()),
   currentFile: z.string().nullable(),

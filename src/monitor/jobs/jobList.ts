@@ -5,6 +5,7 @@ import {
   isLive,
   sharesLane,
   type JobEvent,
+  type Lane,
 } from '../../rules/job';
 import { DAY, MINUTE } from '../../rules/time';
 import { jobSchema, type Baseline, type Job } from '../../types/job';
@@ -90,7 +91,7 @@ export class JobList {
     return this.all.find(job => job.key === key);
   }
 
-  inLaneOf(lane: Pick<Job, 'clientId' | 'kind'>): Job[] {
+  inLaneOf(lane: Lane): Job[] {
     return this.all.filter(job => isLive(job) && sharesLane(job, lane));
   }
 
@@ -99,10 +100,7 @@ export class JobList {
     this.onChange();
   }
 
-  create(
-    origin: Pick<Job, 'clientId' | 'kind'> & { byUs: boolean },
-    baseline: Baseline,
-  ): Job {
+  create(origin: Lane & { byUs: boolean }, baseline: Baseline): Job {
     const now = Date.now();
     this.created += 1;
     return createJob(

@@ -1,24 +1,24 @@
 import type { ServerApi } from '../../api/serverApi';
-import { withErrorRows, withSummary } from '../../rules/history';
-import { isActive, isWaiting, type Verdict } from '../../rules/job';
-import { isReplacedBy, type Listing } from '../../rules/jobMatching';
+import { isActive, isLive, isWaiting, type Verdict } from '../../rules/job';
 import {
-  candidateRows,
-  isOwnRun,
-  verdictFromEarlyError,
-  verdictFromRuns,
+  isReplacedBy,
+  requestFor,
+  type Listing,
+} from '../../rules/jobMatching';
+import {
+  mayFailUnlogged,
   verdictWhileWaiting,
   verdictWithoutLog,
   type Circumstances,
-  type Run,
 } from '../../rules/jobVerdict';
-import { familyOf, isAfter, lastSuccessOf, markOf } from '../../rules/kinds';
-import type { BackupProcess, Baseline, Job } from '../../types/job';
+import { isAfter, markOf } from '../../rules/kinds';
+import type { BackupProcess, Job } from '../../types/job';
 import type { LogRow } from '../../types/log';
+import { knownBefore } from './baselines';
+import { readEvidence } from './evidence';
 import type { JobHost } from './jobHost';
 import type { JobList } from './jobList';
 
-const MAX_RUNS_READ = 8;
 /** A start is looked for in the logs at every poll at first, and then at every eighth. */
 const EAGER_POLLS = 15;
 const LAZY_POLL_STEP = 8;
@@ -26,21 +26,13 @@ const LAZY_POLL_STEP = 8;
 const POLLS_BEFORE_VERDICT = 2;
 const POLLS_BEFORE_GIVING_UP = 10;
 
-/** What the ledger knows of a client before a job of this kind begins. */
-export function baselineFor(
-  { ledger }: JobHost,
-  lane: Pick<Job, 'clientId' | 'kind'>,
-): Omit<Baseline, 'log'> {
-  const report = ledger.reportOf(lane.clientId);
-  return {
-    lastSuccess: report ? lastSuccessOf(report, familyOf(lane.kind)) : null,
-    earlyErrorAt: ledger.historyOf(lane.clientId).earlyError?.time ?? 0,
-  };
-}
+const UNKNOWN: Verdict = { outcome: 'unknown' };
+
+/** `replaced`: it goes on under a new process id. `unread`: its logs could not be had. */
+type Standing = 'ended' | 'open' | 'replaced' | 'unread';
 
 /** Finds out, within one poll, what became of the jobs that the poll did not list. */
 export class Settlement {
-  private readonly circumstances: Circumstances;
   private statusRead: Promise<unknown> | null = null;
 
   constructor(
@@ -48,38 +40,30 @@ export class Settlement {
     private readonly host: JobHost,
     private readonly jobs: JobList,
     private readonly listing: Listing,
-  ) {
-    this.circumstances = {
-      loginId: listing.loginId,
-      clockOffset: host.ledger.facts.clockOffset,
-    };
-  }
+  ) {}
 
-  /**
-   * `arrival` is a new process of the job's client and family.
-   * Resolves to `replaced` if that is the job itself under a new id.
-   */
+  /** `arrival` is a new process of the job's client and family. */
   async settle(
-    job: Job,
+    jobKey: string,
     arrival: BackupProcess | undefined,
-  ): Promise<'ended' | 'replaced' | 'open'> {
+  ): Promise<Standing> {
+    const job = this.jobs.find(jobKey);
+    if (!job || !isLive(job)) {
+      return 'open';
+    }
     const outcome = await (
       isActive(job)
         ? this.judgeVanished(job, arrival)
         : this.judgeWaiting(job, arrival)
-    ).catch((): Verdict | null =>
-      isActive(job) && job.missedPolls >= POLLS_BEFORE_GIVING_UP
-        ? { outcome: 'unknown' }
-        : null,
-    );
-    if (outcome === null || outcome === 'replaced') {
-      return outcome ?? 'open';
+    ).catch(() => this.judgeUnread(job, arrival));
+    if (typeof outcome === 'string') {
+      return outcome;
     }
-    this.jobs.send(job.key, { type: 'concluded', verdict: outcome });
-    for (const next of this.jobs.inLaneOf(job)) {
+    this.jobs.send(jobKey, { type: 'concluded', verdict: outcome });
+    for (const next of this.rivalsOf(job)) {
       this.jobs.send(next.key, {
         type: 'baselineRead',
-        baseline: baselineFor(this.host, next),
+        baseline: knownBefore(this.host.ledger, next),
       });
     }
     return 'ended';
@@ -88,130 +72,115 @@ export class Settlement {
   private async judgeVanished(
     job: Job,
     arrival: BackupProcess | undefined,
-  ): Promise<Verdict | 'replaced' | null> {
-    const verdict = await this.readEvidence(job);
+  ): Promise<Verdict | Standing> {
+    const verdict = await this.judgeByLogs(job, arrival);
     if (verdict) {
       return verdict;
     }
-    if (arrival && isReplacedBy(job, arrival, this.listing.loginId)) {
+    const circumstances = this.circumstancesOf(job);
+    if (arrival && isReplacedBy(job, arrival, circumstances, Date.now())) {
       return 'replaced';
     }
     if (job.missedPolls < POLLS_BEFORE_VERDICT) {
-      return null;
+      return 'open';
     }
     await (this.statusRead ??= this.host.readStatus(this.api));
-    return verdictWithoutLog(
-      job,
-      this.host.ledger.reportOf(job.clientId),
-      this.circumstances,
-    );
+    const client = this.host.ledger.reportOf(job.clientId);
+    return verdictWithoutLog(job, client, circumstances);
   }
 
   private async judgeWaiting(
     job: Job,
     arrival: BackupProcess | undefined,
-  ): Promise<Verdict | null> {
+  ): Promise<Verdict | Standing> {
     if (this.jobs.inLaneOf(job).some(isActive)) {
-      return null;
+      return 'open';
     }
-    const { processes } = this.listing;
-    const client = this.host.ledger.reportOf(job.clientId);
-    const isBusy = processes.some(({ clientId }) => clientId === job.clientId);
-    const isIdle = processes.length === 0 && !client?.activity;
-    const fallback = isBusy
-      ? null
-      : verdictWhileWaiting(
-          job,
-          client,
-          { ...this.circumstances, isIdle },
-          Date.now(),
-        );
+    const fallback = this.verdictWithoutProcess(job);
     const isDue =
       job.missedPolls <= EAGER_POLLS || job.missedPolls % LAZY_POLL_STEP === 0;
     return arrival || fallback || isDue
-      ? ((await this.readEvidence(job)) ?? fallback)
-      : null;
+      ? ((await this.judgeByLogs(job, arrival)) ?? fallback ?? 'open')
+      : 'open';
   }
 
-  private async readEvidence(job: Job): Promise<Verdict | null> {
-    const verdict = await this.readStoredLogs(job);
-    if (verdict || familyOf(job.kind) === 'image') {
-      return verdict;
+  /** Logs that stay out of reach must not hold a job, or the next process, for ever. */
+  private judgeUnread(
+    job: Job,
+    arrival: BackupProcess | undefined,
+  ): Verdict | Standing {
+    if (job.missedPolls < POLLS_BEFORE_GIVING_UP) {
+      return 'unread';
     }
-    const { earlyError } = await this.host.readLiveLog(this.api, job.clientId);
-    return verdictFromEarlyError(job, earlyError, this.circumstances);
+    return isActive(job) || arrival || this.verdictWithoutProcess(job)
+      ? UNKNOWN
+      : 'unread';
   }
 
-  private async readStoredLogs(job: Job): Promise<Verdict | null> {
-    if (job.baseline.log === null) {
-      return null;
-    }
-    const page = await this.api.logPage('all', [job.clientId]);
-    if (page.incompleteUpTo > job.baseline.log.time) {
-      return { outcome: 'unknown' };
-    }
-    const takesEveryVolume =
-      job.listedAt === null && familyOf(job.kind) === 'image';
-    const own: Run[] = [];
-    for (const row of candidateRows(job, page.rows).slice(0, MAX_RUNS_READ)) {
-      const run = await this.readRun(row);
-      if (own.some(({ summary }) => summary?.volume === run.summary?.volume)) {
-        break;
-      }
-      if (isOwnRun(job, run, this.circumstances)) {
-        if (this.isAnotherRequest(job, row)) {
-          break;
-        }
-        own.push(run);
-        this.passOver(job, row);
-        if (!takesEveryVolume) {
-          break;
-        }
-      }
-    }
-    return verdictFromRuns(own);
+  private verdictWithoutProcess(job: Job): Verdict | null {
+    const client = this.host.ledger.reportOf(job.clientId);
+    return this.listing.processes.some(each => each.clientId === job.clientId)
+      ? null
+      : verdictWhileWaiting(job, client, this.circumstancesOf(job));
   }
 
-  /** The ledger learns the result too, so that the client's row shows it at once. */
-  private async readRun(row: LogRow): Promise<Run> {
-    const summary = await this.api.runSummary(row);
-    if (row.errors > 0) {
-      this.host.ledger.updateHistory(row.clientId, (history, report) =>
-        withSummary(
-          withErrorRows(history, [row], report),
-          row,
-          summary,
-          report,
-        ),
-      );
-    }
-    return { row, summary };
-  }
-
-  private isAnotherRequest(job: Job, row: LogRow): boolean {
-    return (
-      isWaiting(job) &&
-      row.kind !== job.kind &&
-      this.jobs
-        .inLaneOf(job)
-        .some(other => isWaiting(other) && other.kind === row.kind)
+  private async judgeByLogs(
+    job: Job,
+    arrival: BackupProcess | undefined,
+  ): Promise<Verdict | null> {
+    const lane = this.jobs.inLaneOf(job);
+    const evidence = await readEvidence(
+      this.api,
+      this.host,
+      job,
+      this.circumstancesOf(job),
+      row =>
+        isActive(job) ||
+        requestFor(lane, row.kind, this.listing.loginId)?.key === job.key,
     );
+    const row = evidence?.rows.at(-1);
+    if (!evidence || !row) {
+      return evidence?.verdict ?? null;
+    }
+    // One row for two starts: this one failed unlogged, or ran as the other's kind.
+    const claimant = this.rivalsOf(job).find(({ kind }) => kind === row.kind);
+    const isDisputed =
+      mayFailUnlogged(job) &&
+      job.kind !== row.kind &&
+      evidence.candidates === 1 &&
+      !arrival;
+    if (claimant && isDisputed) {
+      this.jobs.send(claimant.key, { type: 'concluded', verdict: UNKNOWN });
+      return UNKNOWN;
+    }
+    this.passOver(job, row);
+    return evidence.verdict;
   }
 
   /** A row that one job has taken is in the past of the starts that wait behind it. */
   private passOver(job: Job, row: LogRow): void {
-    for (const { key, state, baseline } of this.jobs.inLaneOf(job)) {
-      if (
-        key !== job.key &&
-        state === 'requested' &&
-        baseline.log &&
-        isAfter(row, baseline.log)
-      ) {
+    for (const { key, baseline } of this.rivalsOf(job)) {
+      if (baseline.log && isAfter(row, baseline.log)) {
         this.jobs.send(key, {
           type: 'baselineRead',
           baseline: { log: markOf(row) },
         });
       }
     }
+  }
+
+  private rivalsOf(job: Job): Job[] {
+    return this.jobs
+      .inLaneOf(job)
+      .filter(other => other.key !== job.key && isWaiting(other));
+  }
+
+  private circumstancesOf(job: Job): Circumstances {
+    return {
+      loginId: this.listing.loginId,
+      clockOffset: this.host.ledger.facts.clockOffset,
+      hasRival: this.rivalsOf(job).length > 0,
+      now: Date.now(),
+    };
   }
 }
