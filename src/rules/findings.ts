@@ -1,5 +1,5 @@
 import type { ClientReport, Failure } from '../types/client';
-import type { ErrorRun, History } from '../types/history';
+import type { ErrorRun, History, VolumeSuccess } from '../types/history';
 import type { Family } from '../types/log';
 import { IMAGE_LOOKBACK, knownAfter } from './history';
 
@@ -58,7 +58,11 @@ function findInFileRuns(
   if (!run) {
     return nothingAfter(history, since);
   }
-  if (run.outcome === null && report.fileIssues > 0 && run === runs.at(-1)) {
+  const mayBeOfLastSuccess =
+    report.fileIssues > 0 &&
+    since === report.lastFileBackup &&
+    run === runs.at(-1);
+  if (run.outcome === null && mayBeOfLastSuccess) {
     return { ...nothingAfter(history, since), presumedIssues: run };
   }
   return run.outcome === null || run.outcome === 'failed'
@@ -91,6 +95,16 @@ function findInFiles(
   return finding;
 }
 
+/** A run whose volume is not known could have been any of them. */
+function isRepaired(run: ErrorRun, successes: VolumeSuccess[]): boolean {
+  const candidates = successes.filter(
+    ({ volume }) => run.volume === null || volume === run.volume,
+  );
+  return (
+    candidates.length > 0 && candidates.every(({ time }) => time >= run.time)
+  );
+}
+
 function findInImages(
   history: History,
   report: ClientReport,
@@ -114,17 +128,12 @@ function findInImages(
       finding = { ...finding, needsText: finding.needsText ?? run };
       continue;
     }
-    const repaired =
-      run.volume === null ||
-      volumes?.successes?.some(
-        ({ volume, time }) => volume === run.volume && time >= run.time,
-      );
-    if (repaired) {
+    if (isRepaired(run, volumes?.successes ?? [])) {
       continue;
     }
     if (volumes?.asOf !== lastSuccess) {
       finding = { ...finding, needsVolumes: true };
-    } else if (volumes.successes) {
+    } else if (volumes.successes && run.volume !== null) {
       return failedRun(history, run);
     } else if (run.time > since) {
       finding = { ...finding, undecidable: true };

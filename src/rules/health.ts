@@ -100,14 +100,22 @@ export function findingOf(
     : findFailure(family, history, report, ignoreUpTo);
 }
 
-function logsOf(finding: Finding | null, history: History): Standing['logs'] {
+function logsOf(
+  finding: Finding | null,
+  history: History,
+  schedule: Standing['schedule'],
+): Standing['logs'] {
   if (!finding || history.hidden || finding.undecidable) {
     return 'hidden';
   }
   if (finding.needsRows) {
     return history.exhausted ? 'hidden' : 'checking';
   }
-  return finding.needsText || finding.needsVolumes ? 'checking' : 'settled';
+  // Issues are not shown for a kind that is off, so a wrong presumption would read as Healthy.
+  const mustConfirm = finding.presumedIssues && !isScheduled(schedule);
+  return finding.needsText || finding.needsVolumes || mustConfirm
+    ? 'checking'
+    : 'settled';
 }
 
 export function standingOf(
@@ -119,7 +127,7 @@ export function standingOf(
   const finding = findingOf(record, family, occasion, schedule);
   return {
     schedule,
-    logs: logsOf(finding, record.history),
+    logs: logsOf(finding, record.history, schedule),
     failure: finding?.failure ?? null,
     issues:
       family === 'file' &&
@@ -151,6 +159,7 @@ export function healthOf(
     return 'off';
   }
   if (
+    report.stateUnreadable ||
     schedule === 'unknown' ||
     file.logs === 'hidden' ||
     image.logs === 'hidden'

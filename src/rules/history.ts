@@ -22,7 +22,7 @@ export const BLANK_HISTORY: History = {
   volumes: null,
 };
 
-export const HIDDEN_HISTORY: History = { ...BLANK_HISTORY, hidden: true };
+const HIDDEN_HISTORY: History = { ...BLANK_HISTORY, hidden: true };
 
 /** Every run after this time is in the history. */
 export const knownAfter = (history: History): number =>
@@ -108,7 +108,7 @@ export function withSummary(
 }
 
 /** Records that a page which included this client held every row after `time`. */
-export function withCoverage(history: History, time: number): History {
+function withCoverage(history: History, time: number): History {
   if (time >= knownAfter(history)) {
     return history;
   }
@@ -123,10 +123,11 @@ export function withCoverage(history: History, time: number): History {
   };
 }
 
-export function withGap(
-  history: History,
-  gap: NonNullable<History['gap']>,
-): History {
+/** Records a row that could not be read, and so takes back what was known up to it. */
+const withGarbledRow = (history: History, time: number): History =>
+  time > history.unreadUpTo ? { ...history, unreadUpTo: time } : history;
+
+function withGap(history: History, gap: NonNullable<History['gap']>): History {
   return history.unreadUpTo >= gap.to
     ? history
     : {
@@ -134,6 +135,27 @@ export function withGap(
         exhausted: false,
         gap: { from: history.gap?.from ?? gap.from, to: gap.to },
       };
+}
+
+/** Takes in a page that was asked to include this client. `rows` are the client's own. */
+export function withPage(
+  stored: History,
+  page: LogPage,
+  rows: readonly LogRow[],
+  report: ClientReport,
+  gap: History['gap'],
+): History {
+  const id = report.id ?? 0;
+  if (!page.visibleIds.has(id)) {
+    return stored.hidden ? stored : HIDDEN_HISTORY;
+  }
+  const history = stored.hidden ? BLANK_HISTORY : stored;
+  const garbledUpTo = page.garbledUpTo?.get(id) ?? 0;
+  const covered = withCoverage(
+    withGarbledRow(gap ? withGap(history, gap) : history, garbledUpTo),
+    Math.max(page.incompleteUpTo, garbledUpTo),
+  );
+  return withErrorRows(covered, rows, report);
 }
 
 /** Moves the cursor over a fleet-wide page, and tells what fell between it and the last. */

@@ -26,6 +26,8 @@ export const clientReportSchema = z.object({
       'unreadable',
     ])
     .nullable(),
+  /** An obstacle cannot be ruled out. */
+  stateUnreadable: z.boolean(),
   activity: z.enum(['backup', 'restore', 'update', 'other']).nullable(),
   /** When the last success began: 0 for never, null if unreadable. */
   lastFileBackup: z.number().nullable(),

@@ -30,6 +30,8 @@ export interface LogPage {
   rows: LogRow[];
   /** Rows from this time or before may be missing; 0 when none is. */
   incompleteUpTo: number;
+  /** The same for each client with a row that could not be read. */
+  garbledUpTo?: ReadonlyMap<number, number>;
   /** The clients whose logs this account may read. */
   visibleIds: ReadonlySet<number>;
 }

@@ -49,7 +49,11 @@ export const readRows = <T>(rows: unknown[], schema: z.ZodType<T>): T[] =>
 export function readNumber(value: unknown): number | null {
   const number =
     typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
-  return typeof number === 'number' && Number.isFinite(number) ? number : null;
+  // The bound also keeps a change of unit from overflowing.
+  return typeof number === 'number' &&
+    Math.abs(number) <= Number.MAX_SAFE_INTEGER
+    ? number
+    : null;
 }
 
 export function readId(value: unknown): number | null {

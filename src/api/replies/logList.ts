@@ -19,7 +19,6 @@ const PAGE_SIZE = 50;
 
 const rowSchema = z.object({
   id: needed(readId),
-  name: needed(readText),
   time: needed(value => readTime(value) || null),
   errors: lenient(readNumber),
   warnings: lenient(readNumber),
@@ -44,14 +43,21 @@ export function readLogPage(reply: Reply): LogPage {
   const ids = idsByName(reply);
   const listed = listIn(reply, 'logs');
   const rows: LogRow[] = [];
+  const garbledUpTo = new Map<number, number>();
   let incompleteUpTo = 0;
 
   for (const value of listed) {
     const row = rowSchema.safeParse(value).data;
-    const clientId = ids.get(row?.name);
+    const { name, time } = isReply(value) ? value : ({} as Reply);
+    const clientId = ids.get(name);
     if (!row || clientId === undefined) {
-      // It could be anyone's failure, so the page proves nothing from here down.
-      incompleteUpTo ||= rows.at(-1)?.time ?? END_OF_TIME;
+      // It could be a failure, so from here down the page proves nothing of its client.
+      const upTo = readTime(time) || (rows.at(-1)?.time ?? END_OF_TIME);
+      if (clientId === undefined) {
+        incompleteUpTo ||= upTo;
+      } else if (!garbledUpTo.has(clientId)) {
+        garbledUpTo.set(clientId, upTo);
+      }
       continue;
     }
     const family = row.image ? 'image' : 'file';
@@ -72,5 +78,10 @@ export function readLogPage(reply: Reply): LogPage {
   if (listed.length >= PAGE_SIZE) {
     incompleteUpTo ||= rows.at(-1)?.time ?? END_OF_TIME;
   }
-  return { rows, incompleteUpTo, visibleIds: new Set(ids.values()) };
+  return {
+    rows,
+    incompleteUpTo,
+    garbledUpTo,
+    visibleIds: new Set(ids.values()),
+  };
 }

@@ -95,13 +95,14 @@ function readReport(
     name.trim() === '' || row.rejected === true ? null : readId(row.id);
   const id = listedId !== null && keys.has(String(listedId)) ? null : listedId;
   let key = id === null ? `?${name}` : String(id);
-  if (keys.has(key)) {
+  while (keys.has(key)) {
     key += `#${keys.size}`;
   }
   keys.add(key);
 
   const online = readFlag(row.online) === true;
   const ip = readText(row.ip);
+  const state = readNumber(row.status);
   const unregistered =
     row.rejected === true && name !== '' ? 'settingUp' : 'unreadable';
   return {
@@ -115,9 +116,8 @@ function readReport(
     ip: ip === '-' || ip === '0.0.0.0' ? null : ip,
     version: readText(row.client_version_string),
     group: readText(row.groupname),
-    obstacle:
-      OBSTACLES[readNumber(row.status) ?? 0] ??
-      (id === null ? unregistered : null),
+    obstacle: OBSTACLES[state ?? 0] ?? (id === null ? unregistered : null),
+    stateUnreadable: state === null,
     activity: id === null ? null : activity,
     lastFileBackup: readTime(row.lastbackup),
     lastImageBackup: readTime(row.lastbackup_image),

@@ -44,7 +44,6 @@ export class ClientMonitor {
   > | null = null;
   private misses = 0;
   private refreshing = false;
-  private logsFailed = false;
   /** What polls have shown since the last status. */
   private backingUp: readonly number[] = [];
   private readonly finished = new Set<number>();
@@ -73,7 +72,6 @@ export class ClientMonitor {
     }
 
     const logsProblem = await this.readLogs(api).then(() => null, problemOf);
-    this.logsFailed = logsProblem !== null;
     this.host.setState({ logsProblem, logsReadAt: this.ledger.logsReadAt });
     // What these leave unread shows as Checking, and the next refresh goes on from there.
     if (options.manual && this.lastStatus?.hasStorageCheck) {
@@ -96,7 +94,6 @@ export class ClientMonitor {
     const report = this.ledger.reportOf(clientId);
     if (report) {
       await this.investigation.examine(await this.host.api(), report);
-      this.publish();
     }
   }
 
@@ -132,12 +129,9 @@ export class ClientMonitor {
         ? null
         : activity;
     };
-    const logsOutdated =
-      fetchedAt - logsReadAt > VERDICT_LIFE &&
-      (this.logsFailed || !this.refreshing);
     const clients = this.view.build(this.ledger, {
       activityOf,
-      logsOutdated,
+      logsOutdated: fetchedAt - logsReadAt > VERDICT_LIFE,
       holdVerdicts: this.refreshing,
     });
     this.host.setState({ clients, facts, fetchedAt, logsReadAt });

@@ -29,6 +29,7 @@ export class ClientView {
         record.history = {
           ...record.history,
           unreadUpTo: BLANK_HISTORY.unreadUpTo,
+          exhausted: false,
         };
       }
       const previous = this.byKey.get(report.key);

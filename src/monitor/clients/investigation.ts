@@ -1,13 +1,18 @@
 import type { ServerApi } from '../../api/serverApi';
 import type { Finding } from '../../rules/findings';
-import { baseInterval, findingOf, standingOf } from '../../rules/health';
+import { findingOf } from '../../rules/health';
 import { withSummary } from '../../rules/history';
 import { coversAny, FAMILIES } from '../../rules/kinds';
-import { DAY, HOUR, MINUTE } from '../../rules/time';
+import { MINUTE } from '../../rules/time';
 import type { RegisteredReport } from '../../types/client';
 import type { ErrorRun } from '../../types/history';
 import type { Family, LiveLog } from '../../types/log';
 import { Budget } from './budget';
+import {
+  dueIntervals,
+  LIVE_LOG_PERIOD,
+  mayHaveFailedUnlogged,
+} from './dueReads';
 import type { Ledger } from './ledger';
 import { needsRows, readErrorsOf, sweep } from './sweep';
 
@@ -15,8 +20,6 @@ const REFRESH_LIMIT = { calls: 20, bytes: 1_000_000 };
 /** File failures are what the Dashboard is for; this only stops a runaway. */
 const FILE_SWEEP_LIMIT = { calls: 100, bytes: Infinity };
 const OPEN_CLIENT_LIMIT = { calls: 20, bytes: Infinity };
-const INTERVALS_PER_DAY = 100;
-const LIVE_LOG_PERIOD = HOUR;
 const RETRY_DELAY = MINUTE;
 
 type TextKind = 'needsText' | 'presumedIssues';
@@ -43,7 +46,7 @@ export class Investigation {
     // A client whose errors all turned out to be stops has older rows to look at.
     await sweep(api, this.ledger, 'file', budget, this.onLearned);
     for (const { id } of fleet.filter(report =>
-      this.mayHaveFailedUnlogged(report),
+      mayHaveFailedUnlogged(this.ledger, report),
     )) {
       await this.attempt(budget, `live/${id}`, () => this.readLiveLog(api, id));
     }
@@ -52,7 +55,7 @@ export class Investigation {
     await this.readVolumes(api, budget, fleet);
     await this.readTexts(api, budget, fleet, 'presumedIssues');
     for (const { id } of coversAny(api.rights.settings)
-      ? this.dueIntervals()
+      ? dueIntervals(this.ledger)
       : []) {
       await this.attempt(budget, `intervals/${id}`, () =>
         this.readIntervals(api, id),
@@ -62,19 +65,17 @@ export class Investigation {
 
   /** Settles one client at once, because someone is looking at it. */
   async examine(api: ServerApi, report: RegisteredReport): Promise<void> {
-    const budget = new Budget(api.session, OPEN_CLIENT_LIMIT);
-    await this.readIntervals(api, report.id);
-    await this.readLiveLog(api, report.id);
-    this.onLearned();
-    await this.readTexts(api, budget, [report], 'needsText');
-    for (const family of FAMILIES) {
-      if (needsRows(this.ledger, report.id, family)) {
-        await readErrorsOf(api, this.ledger, [report.id], family);
-        await this.readTexts(api, budget, [report], 'needsText');
-      }
+    const reads = await Promise.allSettled(
+      [
+        this.readIntervals(api, report.id),
+        this.readLiveLog(api, report.id),
+        this.readHistory(api, report),
+      ].map(read => read.finally(this.onLearned)),
+    );
+    const failed = reads.find(read => read.status === 'rejected');
+    if (failed) {
+      throw failed.reason;
     }
-    await this.readVolumes(api, budget, [report]);
-    await this.readTexts(api, budget, [report], 'presumedIssues');
   }
 
   /** Whoever reads the live log, an early error in it is kept. */
@@ -93,6 +94,22 @@ export class Investigation {
         : history;
     });
     return log;
+  }
+
+  private async readHistory(
+    api: ServerApi,
+    report: RegisteredReport,
+  ): Promise<void> {
+    const budget = new Budget(api.session, OPEN_CLIENT_LIMIT);
+    await this.readTexts(api, budget, [report], 'needsText');
+    for (const family of FAMILIES) {
+      if (needsRows(this.ledger, report.id, family)) {
+        await readErrorsOf(api, this.ledger, [report.id], family);
+        await this.readTexts(api, budget, [report], 'needsText');
+      }
+    }
+    await this.readVolumes(api, budget, [report]);
+    await this.readTexts(api, budget, [report], 'presumedIssues');
   }
 
   private findingFor(clientId: number, family: Family): Finding | null {
@@ -166,49 +183,6 @@ export class Investigation {
   private async readIntervals(api: ServerApi, clientId: number): Promise<void> {
     const value = await api.intervals(clientId);
     this.ledger.setIntervals(clientId, { value, readAt: Date.now() });
-  }
-
-  /** An online client that is past its interval may be failing too early to leave a log. */
-  private mayHaveFailedUnlogged(report: RegisteredReport): boolean {
-    const record = this.ledger.recordOf(report);
-    const { hidden, liveLogReadAt } = record.history;
-    if (
-      !report.online ||
-      report.activity ||
-      hidden ||
-      Date.now() - liveLogReadAt < LIVE_LOG_PERIOD
-    ) {
-      return false;
-    }
-    const { occasion } = this.ledger;
-    const interval = baseInterval(record.intervals, 'file');
-    const isPastInterval =
-      typeof interval === 'number'
-        ? occasion.now - (report.lastFileBackup ?? 0) > interval
-        : !report.fileRecent;
-    if (!isPastInterval) {
-      return false;
-    }
-    const { schedule, failure } = standingOf(record, 'file', occasion);
-    return schedule !== 'off' && !failure;
-  }
-
-  /** Unread ones first, and of those the oldest backups, where an interval decides most. */
-  private dueIntervals(): RegisteredReport[] {
-    const readAt = ({ id }: RegisteredReport): number =>
-      this.ledger.intervalsReadAt(id);
-    const fleet = this.ledger.registered;
-    const due = fleet.filter(report => Date.now() - readAt(report) >= DAY);
-    const allowance = INTERVALS_PER_DAY - (fleet.length - due.length);
-    return allowance <= 0
-      ? []
-      : due
-          .sort(
-            (a, b) =>
-              readAt(a) - readAt(b) ||
-              (a.lastFileBackup ?? 0) - (b.lastFileBackup ?? 0),
-          )
-          .slice(0, allowance);
   }
 
   /** False when the read was not made. */

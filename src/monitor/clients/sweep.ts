@@ -1,13 +1,6 @@
 import { MAX_FILTER_IDS, type ServerApi } from '../../api/serverApi';
 import { findingOf } from '../../rules/health';
-import {
-  BLANK_HISTORY,
-  followPage,
-  HIDDEN_HISTORY,
-  withCoverage,
-  withErrorRows,
-  withGap,
-} from '../../rules/history';
+import { followPage, withPage } from '../../rules/history';
 import type { History } from '../../types/history';
 import type { Family, LogPage, LogRow } from '../../types/log';
 import type { Budget } from './budget';
@@ -24,17 +17,9 @@ function applyPage(
     rowsById.set(row.clientId, [...(rowsById.get(row.clientId) ?? []), row]);
   }
   for (const id of askedIds) {
-    ledger.updateHistory(id, (stored, report) => {
-      if (!page.visibleIds.has(id)) {
-        return stored.hidden ? stored : HIDDEN_HISTORY;
-      }
-      const history = stored.hidden ? BLANK_HISTORY : stored;
-      const covered = withCoverage(
-        gap ? withGap(history, gap) : history,
-        page.incompleteUpTo,
-      );
-      return withErrorRows(covered, rowsById.get(id) ?? [], report);
-    });
+    ledger.updateHistory(id, (history, report) =>
+      withPage(history, page, rowsById.get(id) ?? [], report, gap),
+    );
   }
 }
 
