@@ -127,6 +127,9 @@ export function progressLine({
 }
 
 export function currentItem(job: Job, { phase, percent }: JobFigures): string {
+  if (phase === 'lostContact' || phase === 'connecting') {
+    return NO_VALUE;
+  }
   const volume = workingProcess(job)?.volume;
   const item = volume ? `Volume ${volume}` : job.currentFile;
   return (

@@ -17,13 +17,14 @@ export function JobBar({
   height?: number;
 }): ReactElement {
   const { phase, percent } = figures;
+  const working = AT_WORK.includes(phase);
   return (
     <ProgressBar
-      // A bar that loses or gains its figure starts afresh instead of gliding from the old one.
-      key={percent === null ? 'unknown' : 'known'}
+      // A bar that changes its meaning starts afresh instead of gliding from the old length.
+      key={percent === null ? String(working) : 'known'}
       label="Backup progress"
       percent={percent}
-      working={AT_WORK.includes(phase)}
+      working={working}
       tone={phase === 'paused' ? 'warning' : 'good'}
       height={height}
     />

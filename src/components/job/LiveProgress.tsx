@@ -12,6 +12,7 @@ import type { Job } from '../../types/job';
 import { AppText } from '../ui/AppText';
 import { AreaChart } from '../ui/AreaChart';
 import { InfoRow } from '../ui/InfoRow';
+import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { layout, useCardStyle } from '../ui/surfaces';
 import { Tile } from '../ui/Tile';
@@ -32,7 +33,7 @@ export function LiveProgress({
   const { button, note } = useJobControl(job, phase, clientName, true);
   const peak = `Peak ${formatMegabytes(Math.max(0, ...speedHistory))} MB/s`;
   return (
-    <>
+    <ScrollBody footer={button}>
       <View style={[useCardStyle(), styles.headline]}>
         <AppText
           variant="bodyStrong"
@@ -91,8 +92,7 @@ export function LiveProgress({
           )}
         </View>
       </Section>
-      {button}
-    </>
+    </ScrollBody>
   );
 }
 

@@ -9,6 +9,7 @@ import {
   Keyboard,
   ScrollView,
   StyleSheet,
+  View,
   type ScrollViewProps,
   type ViewStyle,
 } from 'react-native';
@@ -30,6 +31,8 @@ interface Props {
   keepEndInView?: boolean;
   /** Scrolls to the end each time this is set, for a result that appears there. */
   revealEndFor?: object | null;
+  /** Stays in view beneath what scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
   testID?: string;
 }
@@ -37,6 +40,7 @@ interface Props {
 export function ScrollBody({
   keepEndInView,
   revealEndFor,
+  footer,
   ...rest
 }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
@@ -50,27 +54,26 @@ export function ScrollBody({
     const subscription = Keyboard.addListener('keyboardDidShow', revealEnd);
     return () => subscription.remove();
   }, [revealEnd]);
+  const padding = useScrollPadding();
   return (
-    <ScrollView
-      ref={scroller}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, useScrollPadding()]}
-      onLayout={revealEnd}
-      onContentSizeChange={() =>
-        revealEndFor ? scroller.current?.scrollToEnd() : revealEnd()
-      }
-      {...rest}
-    />
+    <>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.content, padding]}
+        onLayout={revealEnd}
+        onContentSizeChange={() =>
+          revealEndFor ? scroller.current?.scrollToEnd() : revealEnd()
+        }
+        {...rest}
+      />
+      {footer && <View style={[styles.column, padding]}>{footer}</View>}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    alignSelf: 'center',
-    gap: GAP,
-  },
+  column: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: GAP },
 });

@@ -45,5 +45,5 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: 480, marginHorizontal: GAP, paddingHorizontal: 16 },
+  toast: { width: '94%', maxWidth: 480, padding: 16 },
 });

@@ -50,25 +50,23 @@ export function ProgressScreen({
         subtitle={clientName}
         onBack={navigation.goBack}
       />
-      <ScrollBody>
-        {job.result ? (
-          <>
-            <ResultCard
-              job={job}
-              result={job.result}
-              prominent
-              report={report}
-              onOpenLog={logId =>
-                navigation.navigate('RunLog', { serverId, logId, clientName })
-              }
-              onRetried={navigation.goBack}
-            />
-            {back}
-          </>
-        ) : (
-          <LiveProgress job={job} clientName={clientName} />
-        )}
-      </ScrollBody>
+      {job.result ? (
+        <ScrollBody>
+          <ResultCard
+            job={job}
+            result={job.result}
+            prominent
+            report={report}
+            onOpenLog={logId =>
+              navigation.navigate('RunLog', { serverId, logId, clientName })
+            }
+            onRetried={navigation.goBack}
+          />
+          {back}
+        </ScrollBody>
+      ) : (
+        <LiveProgress job={job} clientName={clientName} />
+      )}
     </Screen>
   );
 }
