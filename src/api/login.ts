@@ -3,7 +3,6 @@ import { AppError } from '../types/problem';
 import type { Grant, PasswordEncoding, Right, Rights } from '../types/server';
 import { answerChallenge, type Stretch } from './passwordHash';
 import {
-  lenient,
   parseReply,
   readId,
   readNumber,
@@ -46,7 +45,8 @@ const saltSchema = z.object({
   ses: z.string().min(1),
   salt: z.string(),
   rnd: z.string(),
-  pbkdf2_rounds: lenient(readNumber),
+  // Strict: an unreadable count taken for 0 would pass for a wrong password.
+  pbkdf2_rounds: z.coerce.number().optional(),
 });
 
 function readRight(value: unknown): Right {

@@ -41,6 +41,8 @@ export class Session {
   private readonly queue = new CallQueue();
   private closed = false;
   private bannedUntil = 0;
+  /** A new login could not read the status either, so its refusal is no sign of expiry. */
+  private statusIsForbidden = false;
   private deadline: number | null = null;
   private finishHashNow: (() => void) | null = null;
 
@@ -103,6 +105,7 @@ export class Session {
       }
       await this.renew();
       reply = await this.send(action, params, options);
+      this.statusIsForbidden = !reply && action === 'status';
     }
     if (!reply) {
       throw new AppError({ kind: 'noRight' });
@@ -131,8 +134,12 @@ export class Session {
 
   /** A session that can still read the status is alive, so it is the right that is missing. */
   private async hasExpired(refusedAction: string): Promise<boolean> {
+    // Before 2.3 an account without the status right is refused it; later ones get an empty list.
+    const statusTells =
+      coversAny(this.grant.rights.status) ||
+      (this.options.password !== null && !this.statusIsForbidden);
     return (
-      coversAny(this.grant.rights.status) &&
+      statusTells &&
       (refusedAction === 'status' ||
         (await this.send('status', {}, {})) === null)
     );
@@ -160,7 +167,8 @@ export class Session {
         this.bannedUntil = Date.now() + BAN_LENGTH;
       } else if (kind === 'wrongCredentials' || kind === 'sessionExpired') {
         this.close();
-        onLost?.(kind === 'sessionExpired' ? 'expired' : 'refused');
+        // A server that had no accounts may have gained some: no password was refused.
+        onLost?.(password ? 'refused' : 'expired');
       }
       throw error;
     }

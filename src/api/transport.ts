@@ -11,6 +11,7 @@ const MAX_REPLY_LENGTH = 32_000_000;
 export type Params = Record<string, string | number>;
 
 const TIMED_OUT: Problem = { kind: 'unreachable', cause: 'timeout' };
+const NO_CONNECTION: Problem = { kind: 'unreachable', cause: 'noConnection' };
 
 /** The phones give no error code, only the system's text. The first match wins. */
 const NATIVE_FAILURES: [RegExp, Problem][] = [
@@ -18,16 +19,17 @@ const NATIVE_FAILURES: [RegExp, Problem][] = [
     /unable to resolve host|hostname could not be found/i,
     { kind: 'unreachable', cause: 'unknownHost' },
   ],
-  [/^failed to connect/i, { kind: 'unreachable', cause: 'noConnection' }],
+  // Android names SSL also when a working HTTPS connection breaks.
+  [/^failed to connect|^(read|write) error.*I\/O error/i, NO_CONNECTION],
   [
     /certificate|trust anchor|certpath|chain validation|not verified/i,
     { kind: 'certificate' },
   ],
+  [/timeout|timed out/i, TIMED_OUT],
   [
     /\b(ssl|tls)\b|ssl_error|wrong_version|handshake failed/i,
     { kind: 'unreachable', cause: 'notTls' },
   ],
-  [/timeout|timed out/i, TIMED_OUT],
 ];
 
 function transportProblem(error: unknown): Problem {
@@ -39,11 +41,11 @@ function transportProblem(error: unknown): Problem {
   }
   const nativeText: string =
     (isAxiosError(error) && error.request?.responseText) || '';
+  // The text can quote the address, and a host may well be named "ssl".
+  const words = nativeText.replace(/\S+:\/\/\S+|"[^"]*"|“[^”]*”/g, '');
   return (
-    NATIVE_FAILURES.find(([pattern]) => pattern.test(nativeText))?.[1] ?? {
-      kind: 'unreachable',
-      cause: 'noConnection',
-    }
+    NATIVE_FAILURES.find(([pattern]) => pattern.test(words))?.[1] ??
+    NO_CONNECTION
   );
 }
 

@@ -1,16 +1,20 @@
 import { CallQueue } from '../api/callQueue';
 import type { Connection } from '../api/connect';
-import { Session } from '../api/session';
 import type { Device } from '../device/types';
 import { testResultOf } from '../rules/problemWords';
 import { accountOf } from '../rules/serverForm';
+import { MINUTE } from '../rules/time';
 import { AppError } from '../types/problem';
-import type { Credential, LostAccess, ServerProfile } from '../types/server';
+import type { Credential, ServerProfile } from '../types/server';
+import { Monitors } from './monitors';
 import { amended, Profiles } from './profiles';
-import { ServerMonitor } from './serverMonitor';
+import type { ServerMonitor } from './serverMonitor';
 import { Credentials } from './storage/credentials';
 import type { Documents } from './storage/documents';
 import { ownerOf } from './storage/keys';
+
+/** An unchanged connection result is stored this often, not at every refresh. */
+const RESULT_SAVE_PERIOD = 5 * MINUTE;
 
 export interface ServerEvents {
   onRefreshed(serverId: string, monitor: ServerMonitor): void;
@@ -18,30 +22,45 @@ export interface ServerEvents {
   onLeft(serverId: string): Promise<void>;
 }
 
+function throwFirstFailure(outcomes: PromiseSettledResult<unknown>[]): void {
+  for (const outcome of outcomes) {
+    if (outcome.status === 'rejected') {
+      throw outcome.reason;
+    }
+  }
+}
+
 /** Keeps each server's profile, credential, cached data and monitor in step. */
 export class Servers {
   readonly profiles: Profiles;
   readonly credentials: Credentials;
 
-  private readonly monitors = new Map<string, ServerMonitor>();
+  private readonly monitors: Monitors;
   private readonly departures = new Map<string, number>();
   /** Changes to storage and the keychain run in turn, so a late one cannot undo a newer. */
   private readonly changes = new CallQueue();
 
   constructor(
-    private readonly device: Device,
+    device: Device,
     private readonly documents: Documents,
     private readonly events: ServerEvents,
   ) {
     this.profiles = new Profiles(documents);
     this.credentials = new Credentials(device.secrets);
+    this.monitors = new Monitors(device, documents, this.credentials, {
+      onRefreshed: (id, monitor) => this.noteRefresh(id, monitor),
+      onRenewed: (id, monitor, credential) =>
+        this.storeRenewed(id, monitor, credential),
+      onLost: (id, access) =>
+        this.endAccess(id, { access, lastTestAt: Date.now() }).catch(() => {}),
+    });
   }
 
   load(): Promise<void> {
     return this.changes.add(() => this.profiles.load());
   }
 
-  /** Clears what an interrupted delete or an earlier install left behind. */
+  /** Clears what an interrupted delete or sign-out, or an earlier install, left behind. */
   removeLeftovers(): Promise<void> {
     return this.changes.add(async () => {
       await this.profiles.load();
@@ -51,18 +70,21 @@ export class Servers {
         return owner !== undefined && !ids.includes(owner);
       });
       await this.credentials.removeAllExcept(ids);
+      for (const profile of this.profiles.list) {
+        if (
+          profile.access !== 'signedIn' &&
+          (await this.credentials.read(profile))?.grant
+        ) {
+          await this.credentials.revoke(profile);
+        }
+      }
     });
   }
 
   /** Null unless the server is signed in. */
   monitorOf(serverId: string): ServerMonitor | null {
     const profile = this.profiles.find(serverId);
-    if (profile?.access !== 'signedIn') {
-      return null;
-    }
-    const monitor = this.monitors.get(serverId) ?? this.createMonitor(profile);
-    this.monitors.set(serverId, monitor);
-    return monitor;
+    return profile?.access === 'signedIn' ? this.monitors.of(profile) : null;
   }
 
   /** Goes up at each sign-out and delete, so that a sign-in begun earlier can be refused. */
@@ -84,17 +106,19 @@ export class Servers {
         throw new AppError({ kind: 'signedOut' });
       }
       const before = this.profiles.find(id);
-      const oldCredential = before ? await this.credentials.read(before) : null;
-      this.closeMonitor(id);
-      if (before && accountOf(before) !== accountOf(profile)) {
-        await this.removeData(id);
-      }
+      // An item that can no longer be decrypted must not block its replacement.
+      const oldCredential =
+        before && (await this.credentials.read(before).catch(() => null));
       await this.credentials.write(id, {
         account: accountOf(profile),
         password: profile.rememberPassword ? password : null,
         grant: connection.grant,
       });
       try {
+        this.monitors.close(id);
+        if (before && accountOf(before) !== accountOf(profile)) {
+          await this.removeData(id);
+        }
         await this.profiles.commit(list =>
           before ? amended(list, id, profile) : [...list, profile],
         );
@@ -106,7 +130,7 @@ export class Servers {
         ).catch(() => {});
         throw error;
       }
-      this.closeMonitor(id);
+      this.monitors.close(id);
       void this.monitorOf(id)?.refresh({ status: connection.status });
     });
   }
@@ -120,32 +144,34 @@ export class Servers {
   /** Takes effect at once. Either of the two writes is enough to make it hold. */
   async signOut(serverId: string): Promise<void> {
     this.depart(serverId, { logOut: true });
-    await Promise.all([
+    const outcomes = await Promise.allSettled([
       this.endAccess(serverId, { access: 'signedOut' }),
       this.events.onLeft(serverId),
     ]);
+    throwFirstFailure(outcomes);
   }
 
   remove(serverId: string): Promise<void> {
     return this.changes.add(async () => {
       this.depart(serverId, { logOut: false });
       await this.credentials.remove(serverId);
-      await this.profiles.commit(list =>
-        list.filter(({ id }) => id !== serverId),
-      );
-      this.closeMonitor(serverId);
+      try {
+        await this.profiles.commit(list =>
+          list.filter(({ id }) => id !== serverId),
+        );
+      } catch (error) {
+        // The server stays in the list, but its credential has gone.
+        this.profiles.amend(serverId, { access: 'signedOut' });
+        throw error;
+      }
+      this.monitors.close(serverId);
       await this.removeData(serverId);
     });
   }
 
   private depart(serverId: string, how: { logOut: boolean }): void {
     this.departures.set(serverId, this.departureCount(serverId) + 1);
-    this.closeMonitor(serverId, how);
-  }
-
-  private closeMonitor(serverId: string, how?: { logOut: boolean }): void {
-    this.monitors.get(serverId)?.close(how);
-    this.monitors.delete(serverId);
+    this.monitors.close(serverId, how);
   }
 
   private async removeData(serverId: string): Promise<void> {
@@ -161,66 +187,42 @@ export class Servers {
     return this.changes.add(async () => {
       // A sign-in that was being stored meanwhile must not undo it.
       this.profiles.amend(serverId, change);
-      this.closeMonitor(serverId);
+      this.monitors.close(serverId);
       const profile = this.profiles.find(serverId);
-      try {
-        await this.profiles.save();
-      } finally {
-        await (profile && this.credentials.revoke(profile));
+      const writes = await Promise.allSettled([
+        this.profiles.save(),
+        profile && this.credentials.revoke(profile),
+      ]);
+      if (writes.every(({ status }) => status === 'rejected')) {
+        throw new AppError({ kind: 'signOutNotSaved' });
       }
+      throwFirstFailure(writes);
     });
   }
 
-  private createMonitor(profile: ServerProfile): ServerMonitor {
-    const lose = (access: LostAccess): void => {
-      if (!monitor.closed) {
-        this.closeMonitor(profile.id);
-        this.endAccess(profile.id, { access, lastTestAt: Date.now() }).catch(
-          () => {},
-        );
-      }
-    };
-    const storeRenewed = (credential: Credential): Promise<void> =>
-      this.changes
-        .add(async () =>
-          monitor.closed
-            ? undefined
-            : this.credentials.write(profile.id, credential),
-        )
-        // The token still works from memory, and the next launch signs in again.
-        .catch(() => {});
-
-    const monitor: ServerMonitor = new ServerMonitor({
-      serverId: profile.id,
-      device: this.device,
-      documents: this.documents,
-      onRefreshed: () => this.noteRefresh(profile.id, monitor),
-      openSession: async () => {
-        const credential = await this.credentials.read(profile);
-        if (!credential?.grant) {
-          lose('expired');
-          throw new AppError({ kind: 'sessionExpired' });
-        }
-        return new Session({
-          address: profile,
-          username: profile.username,
-          password: credential.password,
-          grant: credential.grant,
-          onRenewed: grant => storeRenewed({ ...credential, grant }),
-          onLost: lose,
-        });
-      },
-    });
-    return monitor;
+  private storeRenewed(
+    serverId: string,
+    monitor: ServerMonitor,
+    credential: Credential,
+  ): Promise<void> {
+    const write = async (): Promise<void> =>
+      monitor.closed ? undefined : this.credentials.write(serverId, credential);
+    // The token still works from memory, and the next launch signs in again.
+    return this.changes.add(write).catch(() => {});
   }
 
   private noteRefresh(serverId: string, monitor: ServerMonitor): void {
     const { problem } = monitor.store.getState();
     const lastTestResult = problem ? testResultOf(problem) : 'ok';
-    const before = this.profiles.find(serverId)?.lastTestResult;
-    if (lastTestResult) {
-      this.profiles.amend(serverId, { lastTestResult, lastTestAt: Date.now() });
-      if (lastTestResult !== before) {
+    const before = this.profiles.find(serverId);
+    if (before && lastTestResult) {
+      const lastTestAt = Date.now();
+      this.profiles.amend(serverId, { lastTestResult, lastTestAt });
+      if (
+        lastTestResult !== before.lastTestResult ||
+        Math.floor(lastTestAt / RESULT_SAVE_PERIOD) !==
+          Math.floor(before.lastTestAt / RESULT_SAVE_PERIOD)
+      ) {
         this.changes.add(() => this.profiles.save()).catch(() => {});
       }
     }

@@ -23,7 +23,8 @@ async function passwordFor(
   const mayReuse =
     existing.access === 'signedIn' && accountOf(existing) === accountOf(input);
   const stored = mayReuse ? await servers.credentials.read(existing) : null;
-  if (stored?.password == null) {
+  // Without a token, the keychain has recorded a sign-out that the profile missed.
+  if (!stored?.grant || stored.password === null) {
     throw new AppError({ kind: 'passwordNeeded' });
   }
   return stored.password;
@@ -59,10 +60,14 @@ async function connectAndAdmit(
   input: ServerInput,
   existing: ServerProfile | undefined,
   rememberPassword: boolean,
+  abandoned?: AbortSignal,
 ): Promise<string> {
   const id = existing?.id ?? uuid();
   const departures = servers.departureCount(id);
   const { connection, password } = await connectWith(servers, input, existing);
+  if (abandoned?.aborted) {
+    throw new AppError({ kind: 'signedOut' });
+  }
   const { name, scheme, host, port, path } = input;
   const now = Date.now();
   const profile: ServerProfile = {
@@ -89,6 +94,7 @@ export async function saveServer(
   servers: Servers,
   input: ServerInput,
   serverId?: string,
+  abandoned?: AbortSignal,
 ): Promise<string> {
   const existing = servers.profiles.find(serverId);
   if (
@@ -104,6 +110,7 @@ export async function saveServer(
     input,
     existing,
     existing?.rememberPassword ?? true,
+    abandoned,
   );
 }
 

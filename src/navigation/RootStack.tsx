@@ -41,7 +41,13 @@ export function RootStack(): ReactElement {
   const [ready, setReady] = useState(false);
   const { find } = useServerActions();
   const openFromAlert = useCallback(
-    (serverId: string) => navigation.dispatch(openServer(find(serverId))),
+    (serverId: string) => {
+      const shown = navigation.getCurrentRoute();
+      // Opening it again would empty a password that is being typed.
+      if (shown?.name !== 'Login' || shown.params.serverId !== serverId) {
+        navigation.dispatch(openServer(find(serverId)));
+      }
+    },
     [navigation, find],
   );
   useAlertTaps(ready ? openFromAlert : null);

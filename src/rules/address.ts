@@ -9,19 +9,31 @@ const MAX_HOST_LENGTH = 253;
 const ADDRESS_PARTS =
   /^(?:([a-z][a-z0-9+.-]*):\/\/|(https?):\/|\/\/)?([^/?#]*)([^?#]*)/i;
 const HOST_LABEL = /^[a-z0-9_]([a-z0-9_-]{0,61}[a-z0-9_])?$/;
+/** A resolver takes any name that ends in a number for an IP address. */
+const NUMERIC_HOST = /^[\d.,]+$|(^|\.)(\d+|0x[\da-f]*)$/;
 const INVISIBLE =
   /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+/** Such as "http//nas" or "http://http://nas", where the scheme would pass for the host. */
+const SCHEME_AS_HOST = /^https?([:;/\s\\]|$)|^[htps]{3,6};?\/\//i;
+const WRAPPING = /^[<("'`“‘]+|[>)"'`”’]+$/g;
 /** The API's own endpoint and the web page's file, which people copy with the address. */
-const PAGE_NAME = /\/(x|index\.html?)$/;
+const PAGE_NAME = /(\/(x|index\.html?))+$/;
 
 /** The parts that a pasted address spells out; the form keeps the rest. */
 export type PastedAddress = Pick<ServerAddress, 'host'> &
   Partial<ServerAddress>;
 export type Parsed<T> = { value: T } | { error: string };
 
-/** Undoes what keyboards and chat apps add: full-width forms, invisible marks, outer space. */
+/** Drops what comes along with a paste: invisible marks and outer space. */
+export const trimPasted = (text: string): string =>
+  text.replace(INVISIBLE, '').trim();
+
+/** Also undoes what keyboards and word processors substitute: wide forms and dashes. */
 const tidy = (text: string): string =>
-  text.normalize('NFKC').replace(INVISIBLE, '').trim();
+  trimPasted(text.normalize('NFKC'))
+    .replace(/。/g, '.')
+    .replace(/[\u2010-\u2013\u2212]/g, '-')
+    .replace(/\u2014/g, '--');
 
 export function parsePort(text: string): Parsed<number> {
   const digits = tidy(text).replace(/^:/, '');
@@ -42,17 +54,23 @@ export function parsePath(text: string): Parsed<string> {
     : { error: 'The path must look like /urbackup, with no spaces.' };
 }
 
+function parseIpv6(host: string): Parsed<string> {
+  if (host.includes('%') || !ipaddr.IPv6.isValid(host)) {
+    return { error: 'This is not a valid IPv6 address, or host and port.' };
+  }
+  // Android reports ::ffff:10.0.0.5 as 10.0.0.5, which would look like a redirect.
+  return { value: ipaddr.process(host).toString() };
+}
+
 function parseHost(text: string): Parsed<string> {
-  const host = text.toLowerCase().replace(/\.$/, '');
+  const host = text.trim().toLowerCase().replace(/\.$/, '');
   if (host === '') {
     return { error: 'Enter the host name or IP address.' };
   }
   if (host.includes(':')) {
-    return !host.includes('%') && ipaddr.IPv6.isValid(host)
-      ? { value: ipaddr.IPv6.parse(host).toRFC5952String() }
-      : { error: 'This is not a valid IPv6 address, or host and port.' };
+    return parseIpv6(host);
   }
-  if (/^[\d.,]+$/.test(host)) {
+  if (NUMERIC_HOST.test(host)) {
     // Devices print 192.168.001.010, which resolvers would read as octal.
     const decimal = host.replace(/\b0+(?=\d)/g, '');
     return ipaddr.IPv4.isValidFourPartDecimal(decimal)
@@ -93,19 +111,32 @@ export function parseAddress(text: string): Parsed<PastedAddress> {
       error: `An address has at most ${MAX_ADDRESS_LENGTH} characters.`,
     };
   }
-  const unwrapped = tidy(text).replace(/^[<"'“‘]|[>"'”’]$/g, '');
+  const unwrapped = tidy(text).replace(WRAPPING, '').trim();
   const [, named, mistyped, authority = '', rawPath = ''] =
     ADDRESS_PARTS.exec(unwrapped) ?? [];
   const scheme = (named ?? mistyped)?.toLowerCase();
-  if (scheme !== undefined && scheme !== 'http' && scheme !== 'https') {
-    return { error: 'The address must start with https:// or http://.' };
+  const parts = splitAuthority(authority);
+  const host = parseHost(parts.host);
+  if (
+    (scheme !== undefined && scheme !== 'http' && scheme !== 'https') ||
+    SCHEME_AS_HOST.test(('value' in host ? host.value : authority) + rawPath)
+  ) {
+    return {
+      error:
+        'The address must start with one https:// or http://, or with the host.',
+    };
   }
   if (authority.includes('@')) {
     return { error: 'Put the username and password in their own fields.' };
   }
 
-  const parts = splitAuthority(authority);
-  const host = parseHost(parts.host);
+  if (/^[\d.]+\/\d+$/.test(unwrapped)) {
+    return {
+      error:
+        'Leave out the /number after the IP address. The port has its own field.',
+    };
+  }
+
   const port = parts.port === undefined ? undefined : parsePort(parts.port);
   const path = parsePath(rawPath);
   if ('error' in host) {

@@ -77,7 +77,7 @@ function describeStatus(status: number): string {
   }
   return status >= 500
     ? `A proxy answered HTTP ${status}: it could not reach the server behind it.`
-    : `The address answered HTTP ${status}. Check the port and the path.`;
+    : `The address answered HTTP ${status}. Check the scheme, the port and the path.`;
 }
 
 /** One line of cause and cure. */
@@ -122,6 +122,8 @@ export function describeProblem(problem: Problem): string {
       return 'The session has expired.';
     case 'signedOut':
       return 'You are signed out of this server.';
+    case 'signOutNotSaved':
+      return 'The sign-out could not be saved on this device, so it may not outlast a restart of the app.';
     case 'noRight':
       return 'Not available for this account.';
     case 'mayNotStart':

@@ -11,6 +11,7 @@ import {
   parseAddress,
   parsePath,
   parsePort,
+  trimPasted,
 } from './address';
 
 const MAX_NAME_LENGTH = 40;
@@ -52,14 +53,17 @@ const tooLong = `Use at most ${MAX_CREDENTIAL_LENGTH} characters.`;
 
 /** Both may be empty: a server with no accounts needs neither. */
 export const credentialsSchema = z.object({
-  username: z.string().trim().max(MAX_CREDENTIAL_LENGTH, tooLong),
+  username: z
+    .string()
+    .overwrite(trimPasted)
+    .max(MAX_CREDENTIAL_LENGTH, tooLong),
   password: z.string().max(MAX_CREDENTIAL_LENGTH, tooLong),
 });
 
 const nameSchema = z
   .string()
   .transform(name => name.replace(/\s+/g, ' ').trim())
-  .refine(name => name !== '', 'Enter a name for this server.')
+  .refine(name => trimPasted(name) !== '', 'Enter a name for this server.')
   .refine(
     name => [...name].length <= MAX_NAME_LENGTH,
     `Use at most ${MAX_NAME_LENGTH} characters.`,

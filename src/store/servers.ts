@@ -7,6 +7,8 @@ import {
   testConnection,
   type TestReport,
 } from '../monitor/signIn';
+import { testResultOf } from '../rules/problemWords';
+import { AppError } from '../types/problem';
 import type { ServerInput, ServerProfile } from '../types/server';
 import { useCore } from './core';
 
@@ -26,15 +28,20 @@ export interface ServerActions {
   reload(): Promise<void>;
   find(serverId: string): ServerProfile | undefined;
   test(input: ServerInput, serverId?: string): Promise<TestReport>;
-  /** Resolves to the server's id. */
-  save(input: ServerInput, serverId?: string): Promise<string>;
+  /** Resolves to the server's id. Nothing is stored if it is abandoned while it connects. */
+  save(
+    input: ServerInput,
+    serverId: string | undefined,
+    abandoned: AbortSignal,
+  ): Promise<string>;
   signIn(
     profile: ServerProfile,
     typed: Parameters<typeof signIn>[2],
   ): Promise<void>;
   signOut(serverId: string): Promise<void>;
   remove(serverId: string): Promise<void>;
-  refreshSignedIn(): Promise<unknown>;
+  /** Throws only what the servers' rows cannot show, such as a locked keychain. */
+  refreshSignedIn(): Promise<void>;
 }
 
 export function useServerActions(): ServerActions {
@@ -44,9 +51,9 @@ export function useServerActions(): ServerActions {
       reload: () => servers.load(),
       find: serverId => servers.profiles.find(serverId),
       test: (input, serverId) => testConnection(servers, input, serverId),
-      async save(input, serverId) {
+      async save(input, serverId, abandoned) {
         const isFirst = servers.profiles.list.length === 0;
-        const savedId = await saveServer(servers, input, serverId);
+        const savedId = await saveServer(servers, input, serverId, abandoned);
         if (isFirst) {
           // Settings shows the permission, and offers to ask again.
           alerts.requestPermission().catch(() => {});
@@ -56,12 +63,19 @@ export function useServerActions(): ServerActions {
       signIn: (profile, typed) => signIn(servers, profile, typed),
       signOut: serverId => servers.signOut(serverId),
       remove: serverId => servers.remove(serverId),
-      refreshSignedIn: () =>
-        Promise.all(
+      async refreshSignedIn() {
+        const problems = await Promise.all(
           servers.profiles.list.map(({ id }) =>
             servers.monitorOf(id)?.refresh(),
           ),
-        ),
+        );
+        const unshown = problems.find(
+          problem => problem && !testResultOf(problem),
+        );
+        if (unshown) {
+          throw new AppError(unshown);
+        }
+      },
     }),
     [servers, alerts],
   );

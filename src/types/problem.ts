@@ -20,6 +20,7 @@ export type Problem =
         | 'passwordNeeded'
         | 'sessionExpired'
         | 'signedOut'
+        | 'signOutNotSaved'
         | 'noRight'
         | 'mayNotStart'
         | 'clientOffline'

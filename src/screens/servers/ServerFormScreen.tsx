@@ -48,7 +48,9 @@ export function ServerFormScreen({
     }
   }, [savedId, navigation, find]);
 
+  const { host, scheme, port, path, username } = form.formState.dirtyFields;
   const keepsPassword =
+    !(host || scheme || port || path || username) &&
     profile?.access === 'signedIn' &&
     profile.rememberPassword &&
     profile.username !== '';

@@ -37,7 +37,9 @@ export function useServerForm(
   const [busy, setBusy] = useState<Task | null>(null);
   const [outcome, setOutcome] = useState<FormOutcome | null>(null);
   const [savedId, setSavedId] = useState<string | null>(null);
-  const running = useRef(false);
+  /** The test or save under way. Leaving the form abandons it. */
+  const running = useRef<AbortController | null>(null);
+  useEffect(() => () => running.current?.abort(), []);
 
   const { subscribe, getValues, setValue } = form;
   useEffect(
@@ -62,16 +64,25 @@ export function useServerForm(
     }
   };
 
-  const perform = async (task: Task, input: ServerInput): Promise<void> => {
+  const perform = async (
+    task: Task,
+    input: ServerInput,
+    abandoned: AbortSignal,
+  ): Promise<void> => {
     const tested = JSON.stringify(getValues());
+    // A test says nothing of values typed since, but a failed save is always told.
     const show = (result: FormOutcome): void =>
-      setOutcome(JSON.stringify(getValues()) === tested ? result : null);
+      setOutcome(
+        task === 'save' || JSON.stringify(getValues()) === tested
+          ? result
+          : null,
+      );
     Keyboard.dismiss();
     setOutcome(null);
     setBusy(task);
     try {
       if (task === 'save') {
-        setSavedId(await actions.save(input, serverId));
+        setSavedId(await actions.save(input, serverId, abandoned));
       } else {
         show({ report: await actions.test(input, serverId) });
       }
@@ -92,11 +103,12 @@ export function useServerForm(
 
   const run = (task: Task): void => {
     if (!running.current) {
-      running.current = true;
+      running.current = new AbortController();
+      const { signal } = running.current;
       spreadHost();
       void form
-        .handleSubmit(input => perform(task, input))()
-        .finally(() => (running.current = false));
+        .handleSubmit(input => perform(task, input, signal))()
+        .finally(() => (running.current = null));
     }
   };
   return { form, busy, outcome, savedId, spreadHost, run };
