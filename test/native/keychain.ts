@@ -19,7 +19,14 @@ export const keychain = {
   fail: faults.fail,
   recover: faults.recover,
   /** Everything stored as one text, to search for a secret. */
-  dump: (): string => JSON.stringify([...keychain.items]),
+  dump: (): string =>
+    JSON.stringify(
+      [...keychain.items].map(([service, { username, password }]) => [
+        service,
+        username,
+        password,
+      ]),
+    ),
   reset(): void {
     keychain.items.clear();
     faults.recover();

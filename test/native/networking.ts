@@ -38,6 +38,8 @@ export const network = {
   followsRedirects: false,
   /** While set, each new request fails this way and reaches no server. */
   failure: null as FailureKind | null,
+  /** Replaces the phone's usual words for a failure. */
+  failureText: null as string | null,
   /** Everything the app asked the phone to send. */
   requests: [] as SentRequest[],
   /** Hosts other than this machine that were asked for, and refused. */
@@ -50,6 +52,7 @@ export const network = {
     network.phone = 'android';
     network.followsRedirects = false;
     network.failure = null;
+    network.failureText = null;
     network.requests = [];
     network.outsideHosts = [];
   },
@@ -108,7 +111,7 @@ function send(id: number, request: SentRequest): void {
     if (end()) {
       emitNativeEvent('didCompleteNetworkResponse', [
         id,
-        failureWording(network.phone, kind, request.url),
+        network.failureText ?? failureWording(network.phone, kind, request.url),
         // Android does not flag OkHttp's whole-call timeout as one.
         kind === 'timeout' && network.phone === 'ios',
       ]);

@@ -1,0 +1,244 @@
+import { screen, within } from '@testing-library/react-native';
+import { DAY, HOUR, MINUTE, SECOND } from '../../../../fake-server';
+import {
+  button,
+  choose,
+  closeApp,
+  confirm,
+  openApp,
+  openServer,
+  press,
+  pullToRefresh,
+  restartApp,
+  rowNames,
+  type,
+} from '../../../../test/app';
+import { advance, complete } from '../../../../test/clock';
+import {
+  credentialOf,
+  editServer,
+  isShown,
+  signOutOf,
+  tapAlertOf,
+  valueOf,
+  withServers,
+} from '../../../../test/connection';
+import { asyncStorage, keychain, network } from '../../../../test/native';
+import { NOON } from '../../../../test/phone';
+
+const serverRow = name =>
+  screen
+    .getAllByTestId('server-row')
+    .find(row => within(row).queryByText(name));
+const askToDelete = name => choose(button(`Options for ${name}`), 'Delete');
+const storedOf = id =>
+  Object.entries(asyncStorage.entries()).filter(([key]) => key.includes(id));
+
+test('a row shows the address and the last connection result', async () => {
+  const [{ server }] = await withServers('Office');
+  expect(serverRow('Office')).toHaveTextContent(server.url, { exact: false });
+  expect(serverRow('Office')).toHaveTextContent(/Connected.*2\.5\.33/);
+
+  for (const [failure, result] of [
+    ['untrustedCertificate', /Certificate error/],
+    [null, /Connected/],
+    ['refused', /Unreachable/],
+  ]) {
+    network.failure = failure;
+    await pullToRefresh('server-list');
+    expect(serverRow('Office')).toHaveTextContent(result);
+  }
+  await restartApp();
+  expect(serverRow('Office')).toHaveTextContent(/Unreachable/);
+});
+
+test('the time of the last connection outlasts a restart', async () => {
+  const [{ core }] = await withServers('Office');
+  jest.setSystemTime(NOON + 3 * DAY);
+  await complete(core.check());
+  jest.setSystemTime(NOON + 3 * DAY + 2 * HOUR);
+  await restartApp();
+
+  expect(serverRow('Office')).toHaveTextContent(/Connected 2 h/);
+});
+
+test('a refresh asks only the servers that are signed in, and a silent one delays no other', async () => {
+  const saved = await withServers('Silent', 'Office', 'Left');
+  const [silent, office, left] = saved.map(({ server }) => server);
+  await signOutOf('Left');
+  await press('Go back');
+  saved.forEach(({ server }) => server.requests.clear());
+  silent.faults.always('*', { hang: true });
+
+  await pullToRefresh('server-list');
+  expect(office.requests.count('status')).toBe(1);
+  await advance(MINUTE);
+  expect(serverRow('Silent')).toHaveTextContent(/Unreachable/);
+  expect(left.requests.count()).toBe(0);
+});
+
+test('a refresh that the keychain prevents says so, and signs nobody out', async () => {
+  await withServers('Office');
+  await restartApp();
+  keychain.fail('read');
+  await pullToRefresh('server-list');
+  expect(isShown(/keychain could not be used/)).toBe(true);
+
+  keychain.recover();
+  await openServer();
+  expect(rowNames()).toEqual(['Office-pc']);
+});
+
+test("a row's menu asks before it deletes, and edits", async () => {
+  const [{ id }] = await withServers('Office');
+  await askToDelete('Office');
+  expect(screen.getByText('Delete Office?')).toBeOnTheScreen();
+  await press('Cancel');
+  expect(credentialOf(id)).not.toBeNull();
+
+  await editServer('Office');
+  expect(valueOf('name')).toBe('Office');
+});
+
+describe('deleting a server', () => {
+  test('removes all that is stored of it, and nothing of another', async () => {
+    const saved = await withServers('Office', 'Home');
+    const [office, home] = saved;
+    for (const { server, client } of saved) {
+      server.jobs.start(client, 'full_file', { held: true });
+    }
+    for (const name of ['Office', 'Home']) {
+      await openServer(name);
+      await advance(20 * SECOND);
+      await choose('switcher', 'All servers');
+    }
+    await complete(office.core.check());
+    expect(storedOf(office.id).map(([key]) => key.split('/').pop())).toEqual(
+      expect.arrayContaining(['clients', 'jobs', 'alerts']),
+    );
+    const ofHome = [storedOf(home.id), credentialOf(home.id)];
+
+    await askToDelete('Office');
+    await confirm();
+
+    expect(serverRow('Office')).toBeUndefined();
+    expect(asyncStorage.dump() + keychain.dump()).not.toMatch(
+      new RegExp(`Office|${office.id}`),
+    );
+    expect([storedOf(home.id), credentialOf(home.id)]).toEqual(ofHome);
+  });
+
+  test('during a background check lets no late reply or login bring anything back', async () => {
+    const [{ id, core, server }] = await withServers('Office');
+    server.expireSessions();
+    const held = server.faults.once('login', {
+      hang: true,
+      when: params => params.password,
+    });
+    const check = core.check();
+    await askToDelete('Office');
+    expect(held.hits).toBe(1);
+    await confirm();
+    held.release();
+    await complete(check);
+
+    expect(asyncStorage.dump() + keychain.dump()).not.toContain(id);
+    await tapAlertOf(id);
+    expect(screen.getByText('No servers yet')).toBeOnTheScreen();
+  });
+
+  test('is not undone by a sign-in that was still connecting', async () => {
+    const [{ id, server }] = await withServers('Office');
+    await signOutOf('Office');
+    const held = server.faults.once('status', { hang: true });
+    await type('password', 'secret');
+    await press('Sign in');
+    await press('Go back');
+    await askToDelete('Office');
+    await confirm();
+    expect(held.hits).toBe(1);
+    held.release();
+    await advance(SECOND);
+
+    expect(screen.getByText('No servers yet')).toBeOnTheScreen();
+    expect(asyncStorage.dump() + keychain.dump()).not.toContain(id);
+  });
+
+  test('changes nothing when the keychain fails', async () => {
+    await withServers('Office');
+    keychain.fail('remove');
+    await askToDelete('Office');
+    await confirm();
+
+    expect(isShown(/keychain could not be used/)).toBe(true);
+    await openServer();
+    expect(rowNames()).toEqual(['Office-pc']);
+  });
+
+  test('leaves it signed out when storage fails, to be deleted again', async () => {
+    const [{ id }] = await withServers('Office');
+    asyncStorage.fail('write');
+    await askToDelete('Office');
+    await confirm();
+    expect(isShown(/storage could not be used/)).toBe(true);
+    expect(serverRow('Office')).toHaveTextContent(/Signed out/);
+
+    asyncStorage.recover();
+    await askToDelete('Office');
+    await confirm();
+    expect(asyncStorage.dump()).not.toContain(id);
+  });
+
+  test('is finished at the next launch if its data could not be removed', async () => {
+    const [{ id }] = await withServers('Office');
+    asyncStorage.fail('remove');
+    await askToDelete('Office');
+    await confirm();
+    expect(storedOf(id)).not.toEqual([]);
+
+    asyncStorage.recover();
+    await restartApp();
+    expect(storedOf(id)).toEqual([]);
+  });
+});
+
+test('a new install clears what the keychain kept from the last', async () => {
+  await withServers('Office');
+  closeApp();
+  asyncStorage.reset();
+  await openApp();
+  expect(keychain.items.size).toBe(0);
+});
+
+describe('saved servers that cannot be read', () => {
+  test.each([
+    ['cut off', text => text.slice(0, -20)],
+    ['empty', () => ''],
+    ['of a later release', text => text.replace('"version":1', '"version":2')],
+    ['of another shape', text => text.replace('"scheme"', '"protocol"')],
+  ])('are never written over when they are %s', async (_name, damage) => {
+    await withServers('Office');
+    closeApp();
+    const database = asyncStorage.database('backup-monitor');
+    database.set('servers', damage(database.get('servers')));
+    const before = [asyncStorage.entries(), keychain.dump()];
+
+    await complete((await openApp()).check());
+    await press('Try again');
+
+    expect(screen.getByText('Servers not loaded')).toBeOnTheScreen();
+    expect(isShown('Add server')).toBe(false);
+    expect([asyncStorage.entries(), keychain.dump()]).toMatchObject(before);
+  });
+
+  test('come back with "Try again" once storage works', async () => {
+    await withServers('Office');
+    asyncStorage.fail('read');
+    await restartApp();
+    asyncStorage.recover();
+    await press('Try again');
+
+    await openServer();
+    expect(rowNames()).toEqual(['Office-pc']);
+  });
+});
