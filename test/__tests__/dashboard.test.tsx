@@ -1,0 +1,217 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DAY, MINUTE, SECOND } from '../../fake-server';
+import {
+  button,
+  openClient,
+  openDashboard,
+  openServer,
+  press,
+  pullToRefresh,
+  restartApp,
+  row,
+  rowNames,
+  verdictOf,
+} from '../app';
+import { advance, settle, until } from '../clock';
+import { appState, netInfo } from '../native';
+import { NOON, serve } from '../phone';
+
+const tile = name => screen.getByRole('checkbox', { name });
+const header = () => screen.getByTestId('switcher');
+const banner = () => screen.queryByTestId('stale-banner');
+
+async function search(text) {
+  fireEvent.changeText(screen.getByTestId('search'), text);
+  await settle();
+}
+
+async function mixedFleet() {
+  const server = await serve();
+  const { clients, history, jobs } = server;
+  history.record(clients.add('failed'), { outcome: 'failed' });
+  jobs.start(clients.add('running'), 'full_file', { held: true });
+  clients.add({ name: 'away', online: false });
+  clients.add({ name: 'pc10', ip: '198.51.100.7', group: 'Sales' });
+  clients.add({ name: 'PC2', group: 'Büro' });
+  return server;
+}
+
+async function onePc() {
+  const server = await serve();
+  server.clients.add('pc');
+  await openDashboard(server);
+  return server;
+}
+
+test('each count filters the list, and a second tap shows all in natural order', async () => {
+  await openDashboard(await mixedFleet());
+
+  for (const [count, names] of Object.entries({
+    'Active: 1': ['running'],
+    'Failed: 1': ['failed'],
+    'Offline: 1': ['away'],
+    'Online idle: 2': ['PC2', 'pc10'],
+  })) {
+    await press(tile(count));
+    expect(tile(count)).toBeChecked();
+    expect(rowNames()).toEqual(names);
+  }
+  await press(tile('Online idle: 2'));
+  expect(rowNames()).toEqual(['failed', 'running', 'away', 'PC2', 'pc10']);
+});
+
+test('search looks at name, IP address and group, within the chosen count', async () => {
+  await openDashboard(await mixedFleet());
+
+  for (const [query, names] of Object.entries({
+    ' pC': ['PC2', 'pc10'],
+    '51.100': ['pc10'],
+    buro: ['PC2'],
+    'sales pc': ['pc10'],
+    '.*': [],
+  })) {
+    await search(query);
+    expect(rowNames()).toEqual(names);
+  }
+  await search('pc');
+  await press(tile('Failed: 1'));
+  expect(screen.getByText('No matching clients')).toBeOnTheScreen();
+  await press('Show all clients');
+  expect(rowNames()).toHaveLength(5);
+});
+
+test('the attention line shows only for what the Failed count hides, and filters to it', async () => {
+  const server = await mixedFleet();
+  await openDashboard(server);
+  expect(screen.queryByTestId('attention')).toBeNull();
+
+  server.history.record('away', { outcome: 'failed' });
+  server.history.record('running', { kind: 'incr_image', outcome: 'failed' });
+  server.clients.update('pc10', { lastFileBackupAt: NOON - DAY });
+  await advance(15 * SECOND);
+  await press(screen.getByText('4 clients need attention'));
+
+  expect(rowNames()).toEqual(['failed', 'running', 'away', 'pc10']);
+});
+
+test('a running row shows its percentage, speed and time left', async () => {
+  const server = await serve();
+  const job = server.jobs.start(server.clients.add('pc'), 'full_file', {
+    held: true,
+  });
+  job.patch({ pcdone: 40, speed_bpms: 2500, eta_ms: 10 * MINUTE });
+  await openDashboard(server);
+
+  await until(() =>
+    expect(row('pc')).toHaveTextContent(/2\.5 MB\/s.*10 min.*40%/),
+  );
+});
+
+test('it refreshes every 15 s, only while in front, and at once on return', async () => {
+  const server = await onePc();
+  server.clients.add('second');
+  await advance(14 * SECOND);
+  expect(rowNames()).toEqual(['pc']);
+  await advance(SECOND);
+  expect(rowNames()).toEqual(['pc', 'second']);
+
+  await act(async () => appState.set('background'));
+  server.requests.clear();
+  server.clients.add('third');
+  await advance(5 * MINUTE);
+  expect(server.requests.count()).toBe(0);
+
+  await act(async () => appState.set('active'));
+  await settle();
+  expect(rowNames()).toHaveLength(3);
+});
+
+test('pulling refreshes at once, and is the only thing that runs the storage check', async () => {
+  const server = await onePc();
+  await advance(30 * SECOND);
+  expect(server.requests.count('status_check')).toBe(0);
+
+  server.history.record('pc', { outcome: 'failed' });
+  await pullToRefresh('client-list');
+  expect(verdictOf('pc').status).toBe('Failed');
+  expect(server.requests.count('status_check')).toBe(1);
+});
+
+test('cached rows show, with their age, before the server answers', async () => {
+  const server = await serve();
+  server.history.record(server.clients.add('pc'), {
+    outcome: 'failed',
+    error: 'Disk is full',
+  });
+  await openDashboard(server);
+  server.faults.always('status', { hang: true });
+  jest.setSystemTime(NOON + 20 * MINUTE);
+  await restartApp();
+  await openServer();
+
+  expect(row('pc')).toHaveTextContent(/Disk is full/);
+  expect(header()).toHaveTextContent(/Updated 20 min ago/);
+});
+
+test('a slow refresh keeps the rows and says so', async () => {
+  const server = await onePc();
+  const fault = server.faults.once('status', { hang: true });
+  await advance(19 * SECOND);
+  expect(header()).toHaveTextContent(/server is slow/);
+  expect(verdictOf('pc').health).toBe('Healthy');
+
+  fault.release();
+  await until(() => expect(header()).not.toHaveTextContent(/slow/));
+});
+
+test('"Server unreachable" needs two misses, leaves the actions on, and goes by itself', async () => {
+  const server = await onePc();
+  await server.down();
+  await advance(15 * SECOND);
+  expect(header()).toHaveTextContent(/refresh failed/);
+  expect(banner()).toBeNull();
+
+  await advance(15 * SECOND);
+  expect(banner()).toHaveTextContent(
+    /Server unreachable — showing data from 12:00/,
+  );
+  await openClient('pc');
+  expect(button('Full file')).toBeEnabled();
+
+  await server.up();
+  await advance(15 * SECOND);
+  expect(banner()).toBeNull();
+});
+
+test('"No network" shows at once, sends nothing, and refreshes when it ends', async () => {
+  const server = await onePc();
+  await act(async () => netInfo.setConnected(false));
+  server.requests.clear();
+  expect(banner()).toHaveTextContent(/No network — showing data from 12:00/);
+  await advance(MINUTE);
+  expect(server.requests.count()).toBe(0);
+
+  server.clients.add('second');
+  await act(async () => netInfo.setConnected(true));
+  await settle();
+  expect(banner()).toBeNull();
+  expect(rowNames()).toEqual(['pc', 'second']);
+});
+
+test('a server with no clients says how to add one', async () => {
+  await openDashboard(await serve());
+
+  expect(screen.getByText('No clients')).toBeOnTheScreen();
+  expect(screen.getByText(/Install the UrBackup client/)).toBeOnTheScreen();
+});
+
+test('one unreadable row costs only itself', async () => {
+  const server = await onePc();
+  server.faults.always('status', {
+    transform: reply => ({ ...reply, status: [null, ...reply.status] }),
+  });
+  await advance(15 * SECOND);
+
+  expect(rowNames()).toEqual(['pc', 'Unnamed client']);
+  expect(verdictOf('pc').health).toBe('Healthy');
+});
