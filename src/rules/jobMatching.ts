@@ -63,12 +63,14 @@ export function requestFor(
   kind: BackupKind,
   loginId: number,
 ): Job | undefined {
+  // The server drops an image request for a volume that is already under way.
+  const isSureToRun = (job: Job): boolean =>
+    familyOf(kind) === 'file' && !mayBeLost(job, loginId);
   const fitting = lane.filter(
     job => isWaiting(job) && mayRunAs(job.kind, kind),
   );
   return (
-    fitting.find(job => job.kind === kind || !mayBeLost(job, loginId)) ??
-    fitting[0]
+    fitting.find(job => job.kind === kind || isSureToRun(job)) ?? fitting[0]
   );
 }
 

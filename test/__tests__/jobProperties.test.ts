@@ -57,6 +57,30 @@ const steps = fc.array(
   { minLength: 4, maxLength: 16, size: 'max' },
 );
 
+const brief = (type, kind) => ({
+  type,
+  kind,
+  client: 'a',
+  plan: { polls: 0, outcome: 'succeeded' },
+});
+
+/** Orders that once gave a wrong result, and that few runs would meet. */
+const HARD_CASES = [
+  [
+    brief('schedule', 'full_image'),
+    brief('start', 'incr_image'),
+    { type: 'stop', nth: 0 },
+    { type: 'wait', seconds: 1 },
+    brief('start', 'full_image'),
+  ],
+  [
+    brief('schedule', 'full_file'),
+    brief('start', 'incr_file'),
+    { type: 'restartApp' },
+    { type: 'restartServer' },
+  ],
+];
+
 function toServerPlan({ outcome, ...rest }, kind) {
   if (outcome === 'early' && kind === 'incr_file') {
     const unlogged = { writesNoRow: true, polls: 0, replacedByFull: false };
@@ -270,7 +294,11 @@ test.each([
   (_, rights) =>
     fc.assert(
       fc.asyncProperty(steps, script => check(rights, script)),
-      { seed: SEED, numRuns: RUNS },
+      {
+        seed: SEED,
+        numRuns: RUNS,
+        examples: HARD_CASES.map(script => [script]),
+      },
     ),
   RUNS * 3 * SECOND,
 );

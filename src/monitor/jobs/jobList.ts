@@ -3,6 +3,7 @@ import {
   advanceJob,
   createJob,
   isLive,
+  isWaiting,
   sharesLane,
   type JobEvent,
   type Lane,
@@ -29,9 +30,12 @@ const milestoneOf = (job: Job): string =>
     job.processes.map(({ id }) => id),
   ].join();
 
-const isWorthStoring = (job: Job): boolean =>
+/** A job that a start of ours waits behind is kept, so that its success is not taken for ours. */
+const isWorthStoring = (job: Job, waiting: readonly Job[]): boolean =>
   job.request === null
-    ? job.baseline.log !== null || job.stopAskedAt !== null
+    ? job.baseline.log !== null ||
+      job.stopAskedAt !== null ||
+      waiting.some(request => sharesLane(request, job))
     : job.request !== 'unsent';
 
 function withoutOldResults(jobs: readonly Job[], now: number): Job[] {
@@ -69,7 +73,8 @@ export class JobList {
 
   /** Writes at turning points, or whenever `withFigures` is set. Losing a write costs only memory of a job. */
   async save(withFigures: boolean = false): Promise<void> {
-    const jobs = this.all.filter(isWorthStoring);
+    const waiting = this.all.filter(isWaiting);
+    const jobs = this.all.filter(job => isWorthStoring(job, waiting));
     const milestones = jobs.map(milestoneOf).join();
     if (
       !this.closed &&
