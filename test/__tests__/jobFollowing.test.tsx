@@ -426,3 +426,37 @@ test('over 200 clients, only a watched job costs log calls for its result', asyn
   watched.finish('issues');
   expect(await result()).toBe('Completed with issues');
 });
+
+test('over 200 clients, an unwatched job that fails with no log row is still found', async () => {
+  const server = await serve();
+  const [client] = Array.from({ length: 201 }, (_, index) =>
+    server.clients.add(`pc${index}`),
+  );
+  const job = server.jobs.start(client, 'incr_file', {
+    held: true,
+    writesNoRow: true,
+  });
+  await openFleet(server);
+  await advance(4 * SECOND);
+
+  job.finish('failed', 'Cannot connect to the client');
+
+  await until(() => expect(verdictOf('pc0').status).toBe('Failed'));
+  expect(screen.getByText('Cannot connect to the client')).toBeOnTheScreen();
+});
+
+test('a result gives its time, and goes once a later run has said otherwise', async () => {
+  const { server, pc, job } = await openPc({ running: 'full_file' });
+  await advance(2 * SECOND);
+  job.finish();
+  expect(await result()).toBe('Succeeded');
+  expect(screen.getByTestId('result-card')).toHaveTextContent(/today 12:00/);
+
+  await advance(5 * SECOND);
+  server.history.record(pc, { outcome: 'failed', error: 'Disk is full' });
+
+  expect(
+    await until(() => screen.getByTestId('latest-error')),
+  ).toHaveTextContent(/Disk is full/);
+  expect(screen.queryByTestId('result-card')).toBeNull();
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { nameOf, presenceOf } from '../../rules/clientWords';
 import { joinParts } from '../../rules/format';
+import { jobsToShow } from '../../rules/jobCards';
 import { isRegistered } from '../../rules/kinds';
 import { SLOW_TICK, useNow } from '../../store/clock';
 import { useClientJobs } from '../../store/jobs';
@@ -37,8 +38,9 @@ export function ClientPanel({
 }: Props): ReactElement {
   const client = useClient(clientKey);
   const clientId = client?.report.id ?? null;
-  const now = useNow(SLOW_TICK) + useClockOffset();
-  const jobs = useClientJobs(clientId);
+  const offset = useClockOffset();
+  const now = useNow(SLOW_TICK) + offset;
+  const clientJobs = useClientJobs(clientId);
   const pull = usePullToRefresh(useManualRefresh(clientId));
   useOpenClient(clientId);
 
@@ -55,6 +57,7 @@ export function ClientPanel({
     );
   }
   const { report } = client;
+  const jobs = jobsToShow(clientJobs, client, offset);
   const openLog = (logId: number): void => onOpenLog(logId, nameOf(report));
   return (
     <>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration, joinParts } from '../../rules/format';
+import { formatDuration, formatMoment, joinParts } from '../../rules/format';
 import { backupTitle, OUTCOME_NOTES, outcomeWord } from '../../rules/jobWords';
+import { SLOW_TICK, useClockValue } from '../../store/clock';
 import { useJobActions, useStartBlocks } from '../../store/jobs';
+import { useClockOffset } from '../../store/monitor';
 import { GAP } from '../../theme/metrics';
 import type { ClientReport } from '../../types/client';
 import type { Job, JobResult } from '../../types/job';
@@ -37,6 +39,11 @@ export function ResultCard({
   const { ask, dialog } = useStartFlow(report, onRetried);
   const isBlocked = useStartBlocks(report)(job.kind) !== null;
   const { outcome, warnings, durationMs, log } = result;
+  const offset = useClockOffset();
+  const ended = useClockValue(
+    SLOW_TICK,
+    now => log && formatMoment(log.time, now + offset),
+  );
   const { icon, tone } = OUTCOME_LOOKS[outcome];
   const note = result.line ?? OUTCOME_NOTES[outcome];
   const logId = outcome !== 'succeeded' || warnings > 0 ? log?.id : undefined;
@@ -63,6 +70,7 @@ export function ResultCard({
             {joinParts(
               backupTitle(job.kind, job.volume),
               durationMs !== null && `took ${formatDuration(durationMs)}`,
+              ended,
             )}
           </AppText>
         </View>

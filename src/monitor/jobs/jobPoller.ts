@@ -14,6 +14,7 @@ import {
   type Arrival,
   type Listing,
 } from '../../rules/jobMatching';
+import { mayFailUnlogged } from '../../rules/jobVerdict';
 import { covers, familyOf } from '../../rules/kinds';
 import type { Job } from '../../types/job';
 import { problemOf } from '../../types/problem';
@@ -25,6 +26,7 @@ import { Settlement } from './settlement';
 /** Above this many clients a logs reply is too large to fetch for every scheduled job. */
 const MAX_FLEET_FOLLOWED_WHOLE = 200;
 const MAX_UNWATCHED_RESULTS_PER_POLL = 5;
+const MAX_LIVE_LOGS_PER_POLL = 20;
 
 export interface OnScreen {
   hasClient(clientId: number): boolean;
@@ -58,7 +60,7 @@ export class JobPoller {
     this.hasUnseenProcesses = false;
 
     const arrivals = groupIntoJobs(unclaimed);
-    this.dropUnwatched(arrivals);
+    await this.dropUnwatched(api, arrivals);
     const ended = await this.settleMissing(api, listing, arrivals);
     this.adopt(arrivals, listing);
     if (ended.length > 0) {
@@ -97,10 +99,13 @@ export class JobPoller {
   }
 
   /**
-   * The client list finds every failure by itself, so a job that nobody watches
-   * needs no result, unless that could be taken for the next job's.
+   * The client list finds every logged failure by itself, so a job that nobody
+   * watches needs no result, unless that could be taken for the next job's.
    */
-  private dropUnwatched(arrivals: readonly Arrival[]): void {
+  private async dropUnwatched(
+    api: ServerApi,
+    arrivals: readonly Arrival[],
+  ): Promise<void> {
     const unwatched = this.jobs.all.filter(
       job => hasVanished(job) && !this.isWatched(job),
     );
@@ -114,6 +119,12 @@ export class JobPoller {
       .slice(0, MAX_UNWATCHED_RESULTS_PER_POLL);
     const dropped = new Set(unwatched.filter(job => !kept.includes(job)));
     this.jobs.removeWhere(job => dropped.has(job));
+    // Reading the live log is enough for the list to keep an early error.
+    for (const { clientId } of [...dropped]
+      .filter(mayFailUnlogged)
+      .slice(0, MAX_LIVE_LOGS_PER_POLL)) {
+      await this.host.readLiveLog(api, clientId).catch(() => {});
+    }
   }
 
   /** Resolves to the clients whose jobs ended. Takes replacements out of `arrivals`. */
