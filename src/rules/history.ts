@@ -62,7 +62,7 @@ function withRuns(
 }
 
 /** Adds rows of this client that logged errors, and drops runs that a success has replaced. */
-export function withErrorRows(
+function withErrorRows(
   history: History,
   rows: readonly LogRow[],
   report: ClientReport,

@@ -28,7 +28,7 @@ export const covers = (right: Right, clientId: number): boolean =>
 export const coversAny = (right: Right): boolean =>
   right === 'all' || right.length > 0;
 
-export const START_OF_LOG: LogMark = { id: 0, time: 0 };
+const START_OF_LOG: LogMark = { id: 0, time: 0 };
 
 export const newestFirst = (a: LogMark, b: LogMark): number =>
   b.time - a.time || b.id - a.id;

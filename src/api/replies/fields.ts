@@ -9,7 +9,7 @@ const LAST_PLAUSIBLE_SECOND = 2 ** 33;
 export const isReply = (value: unknown): value is Reply =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-export const isUnknownAction = (text: string): boolean =>
+const isUnknownAction = (text: string): boolean =>
   text.startsWith('Error: Unknown action');
 
 export function parseReply(text: string, otherwise: Problem): Reply {

@@ -6,6 +6,7 @@ import type { ServerDraft, ServerInput } from '../../types/server';
 import { Banner } from '../ui/Banner';
 import { Field } from '../ui/Field';
 import { Segmented } from '../ui/Segmented';
+import { AccountFields } from './AccountFields';
 
 const SCHEMES = [
   { value: 'https', label: 'HTTPS', testID: 'scheme-https' },
@@ -90,24 +91,10 @@ export function ServerFields({
           />
         </View>
       </View>
-      <Field
-        control={control}
-        name="username"
-        label="Username"
-        icon="user"
-        autoComplete="username"
-        {...leadsTo('password')}
-      />
-      <Field
-        control={control}
-        name="password"
-        label="Password"
-        icon="lock"
-        secret
-        placeholder={passwordHint}
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={onSubmit}
+      <AccountFields
+        form={form}
+        passwordHint={passwordHint}
+        onSubmit={onSubmit}
       />
     </>
   );

@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { AccountFields } from '../../components/server/AccountFields';
 import { ProblemBanner } from '../../components/server/ProblemBanner';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Checkbox } from '../../components/ui/Checkbox';
-import { Field } from '../../components/ui/Field';
 import { Icon } from '../../components/ui/Icon';
 import { PillButton } from '../../components/ui/PillButton';
 import { RoundButton } from '../../components/ui/RoundButton';
@@ -29,16 +29,16 @@ export function LoginScreen({
   const { signIn, find } = useServerActions();
   const [remember, setRemember] = useState(profile?.rememberPassword ?? true);
   const [problem, setProblem] = useState<Problem | null>(null);
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const form = useForm({
     defaultValues: { username: profile?.username ?? '', password: '' },
     resolver: zodResolver(credentialsSchema),
   });
-  const { isSubmitting } = formState;
+  const { isSubmitting } = form.formState;
   if (!profile) {
     return null;
   }
 
-  const attempt = handleSubmit(async typed => {
+  const attempt = form.handleSubmit(async typed => {
     setProblem(null);
     try {
       await signIn(profile, { ...typed, remember });
@@ -48,7 +48,7 @@ export function LoginScreen({
     } catch (error) {
       const cause = problemOf(error);
       if (cause.kind === 'passwordNeeded') {
-        setError(
+        form.setError(
           'password',
           { message: describeProblem(cause) },
           { shouldFocus: true },
@@ -90,26 +90,7 @@ export function LoginScreen({
           {!problem && (access === 'expired' || access === 'refused') && (
             <Banner icon="key" tone="warning" {...LOST_ACCESS_WORDS[access]} />
           )}
-          <Field
-            control={control}
-            name="username"
-            label="Username"
-            icon="user"
-            autoComplete="username"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('password')}
-          />
-          <Field
-            control={control}
-            name="password"
-            label="Password"
-            icon="lock"
-            secret
-            autoComplete="current-password"
-            returnKeyType="go"
-            onSubmitEditing={submit}
-          />
+          <AccountFields form={form} onSubmit={submit} />
           <Checkbox
             label="Remember password"
             checked={remember}
