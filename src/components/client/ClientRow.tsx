@@ -7,6 +7,7 @@ import {
   nameOf,
   subtitleOf,
 } from '../../rules/clientWords';
+import { sameFields } from '../../rules/equality';
 import { SLOW_TICK, useClockValue } from '../../store/clock';
 import { useClockOffset } from '../../store/monitor';
 import { GAP } from '../../theme/metrics';
@@ -29,11 +30,7 @@ interface Props {
   onOpen: (clientKey: string) => void;
 }
 
-export const ClientRow = memo(function Row({
-  client,
-  selected,
-  onOpen,
-}: Props): ReactElement {
+function Row({ client, selected, onOpen }: Props): ReactElement {
   const { report, health } = client;
   const { good } = usePalette();
   const isCompact = useCompact();
@@ -97,7 +94,18 @@ export const ClientRow = memo(function Row({
       <RowProgress clientId={report.id} />
     </Touchable>
   );
-});
+}
+
+/** A row shows no intervals, so reading them draws nothing again. */
+export const ClientRow = memo(
+  Row,
+  (before, after) =>
+    sameFields({ ...before, client: null }, { ...after, client: null }) &&
+    sameFields(
+      { ...before.client, intervals: null },
+      { ...after.client, intervals: null },
+    ),
+);
 
 const styles = StyleSheet.create({
   spacing: { marginTop: GAP },
