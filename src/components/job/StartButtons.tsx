@@ -58,5 +58,5 @@ export function StartButtons({
 
 const styles = StyleSheet.create({
   block: { gap: 8 },
-  half: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 4 },
+  half: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 2 },
 });
