@@ -73,12 +73,6 @@ export class Job {
     this.transfer = new Transfer(totalBytes, Math.ceil((polls + 1) / reach));
   }
 
-  /** Stands still, however often it is polled. */
-  hold(): this {
-    this.held = true;
-    return this;
-  }
-
   resume(): this {
     this.held = false;
     this.plan.neverStarts = false;
@@ -89,11 +83,6 @@ export class Job {
   /** Lays raw fields over its process; undefined removes a field. */
   patch(fields: Fields): this {
     this.patched = { ...this.patched, ...fields };
-    return this;
-  }
-
-  unpatch(): this {
-    this.patched = {};
     return this;
   }
 

@@ -87,10 +87,6 @@ export class Jobs {
     return job;
   }
 
-  isBlocked(ref: ClientRef): boolean {
-    return this.blocked.has(this.world.clients.get(ref));
-  }
-
   /** An accepted `start_backup`, which promises nothing. */
   request(client: Client, kind: BackupKind): void {
     const { flags, is25 } = this.world;
