@@ -41,23 +41,31 @@ function reuse(next: Standing, previous: Standing | undefined): Standing {
     : next;
 }
 
-/**
- * Returns `previous` itself when nothing changed, so that its row is not drawn again.
- * With `holdVerdict`, a client that is being checked again keeps its last verdict.
- */
+export interface Hold {
+  /** A refresh is under way, so a client that is being checked again keeps its verdict. */
+  holdVerdicts: boolean;
+  /** The status is newer than the logs, so a success in it may have been followed by a failure. */
+  logsBehind: boolean;
+}
+
+/** Returns `previous` itself when nothing changed, so that its row is not drawn again. */
 export function judgeClient(
   record: ClientRecord,
   activity: Activity | null,
   occasion: Occasion,
   previous: Client | undefined,
-  holdVerdict: boolean,
+  { holdVerdicts, logsBehind }: Hold,
 ): Client {
   const { report, intervals } = record;
   let file = reuse(standingOf(record, 'file', occasion), previous?.file);
   let image = reuse(standingOf(record, 'image', occasion), previous?.image);
   let health = healthOf(report, file, image);
   const known = previous?.report.name === report.name ? previous : undefined;
-  if (holdVerdict && health === 'checking' && known) {
+  const isPremature =
+    health === 'checking'
+      ? holdVerdicts
+      : health === 'healthy' && logsBehind && known?.health !== health;
+  if (isPremature && known) {
     ({ file, image, health } = known);
   }
   const client: Client = {

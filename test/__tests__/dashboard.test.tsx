@@ -215,3 +215,22 @@ test('one unreadable row costs only itself', async () => {
   expect(rowNames()).toEqual(['pc', 'Unnamed client']);
   expect(verdictOf('pc').health).toBe('Healthy');
 });
+
+test('a failed client is not Healthy on a new success until the logs after it are read', async () => {
+  const server = await serve();
+  const client = server.clients.add('pc');
+  server.history.record(client, { outcome: 'failed' });
+  await openDashboard(server);
+  await advance(5000);
+  server.history.record(client, { outcome: 'succeeded', durationMs: 1000 });
+  await advance(2000);
+  server.history.record(client, { outcome: 'failed', error: 'Failed again' });
+  const logs = server.faults.once('logs', { hang: true });
+
+  await advance(10_000);
+  expect(logs.hits).toBe(1);
+  expect(verdictOf('pc').health).toBe('Failed');
+
+  logs.release();
+  await until(() => screen.getByText('Failed again'));
+});

@@ -44,6 +44,7 @@ export class ClientMonitor {
   > | null = null;
   private misses = 0;
   private refreshing = false;
+  private logsBehind = false;
   /** What polls have shown since the last status. */
   private backingUp: readonly number[] = [];
   private readonly finished = new Set<number>();
@@ -133,6 +134,7 @@ export class ClientMonitor {
       activityOf,
       logsOutdated: fetchedAt - logsReadAt > VERDICT_LIFE,
       holdVerdicts: this.refreshing,
+      logsBehind: this.logsBehind,
     });
     this.host.setState({ clients, facts, fetchedAt, logsReadAt });
   }
@@ -144,6 +146,7 @@ export class ClientMonitor {
       hasStorageCheck: status.hasStorageCheck,
     };
     this.finished.clear();
+    this.logsBehind = true;
     this.misses = 0;
     this.host.setState({
       problem: null,
@@ -158,6 +161,7 @@ export class ClientMonitor {
   private async readLogs(api: ServerApi): Promise<void> {
     this.newestErrors = await readNewestErrors(api, this.ledger);
     this.ledger.logsReadAt = Date.now();
+    this.logsBehind = false;
     this.publish();
     await this.investigation.sweepFiles(api);
   }

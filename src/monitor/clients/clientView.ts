@@ -1,4 +1,4 @@
-import { judgeClient, sortClients } from '../../rules/clientList';
+import { judgeClient, sortClients, type Hold } from '../../rules/clientList';
 import { sameFields } from '../../rules/equality';
 import type { Occasion } from '../../rules/health';
 import { BLANK_HISTORY } from '../../rules/history';
@@ -6,9 +6,7 @@ import type { Activity, Client, ClientReport } from '../../types/client';
 import type { History } from '../../types/history';
 import type { Ledger } from './ledger';
 
-interface Caution {
-  /** A refresh is under way, so a client that is being checked again keeps its verdict. */
-  holdVerdicts: boolean;
+interface Caution extends Hold {
   /** The logs have been out of reach for too long to call any client healthy. */
   logsOutdated: boolean;
 }
@@ -64,13 +62,7 @@ export class ClientView {
       if (caution.logsOutdated) {
         record.history = unread(record.history);
       }
-      const client = judgeClient(
-        record,
-        activity,
-        occasion,
-        previous,
-        caution.holdVerdicts,
-      );
+      const client = judgeClient(record, activity, occasion, previous, caution);
       changed ||= client !== previous;
       return client;
     });
