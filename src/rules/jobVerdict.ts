@@ -176,6 +176,7 @@ export function verdictWithoutLog(
 export function verdictWhileWaiting(
   job: Job,
   client: ClientReport | undefined,
+  earlyError: EarlyError | null,
   circumstances: Circumstances,
 ): Verdict | null {
   const hasLogs = job.baseline.log !== null;
@@ -187,6 +188,12 @@ export function verdictWhileWaiting(
   if (success || (client?.online && job.idlePolls < patience)) {
     return success;
   }
-  const mayHaveRun = !hasLogs || (isDoubtful && job.wasUnwatched);
+  // An early error while it waited may have been its own, though another job was given it.
+  const mayHaveFailed =
+    familyOf(job.kind) === 'file' &&
+    (earlyError?.time ?? 0) + SECOND >
+      job.createdAt + circumstances.clockOffset;
+  const mayHaveRun =
+    !hasLogs || mayHaveFailed || (isDoubtful && job.wasUnwatched);
   return { outcome: mayHaveRun ? 'unknown' : 'notStarted' };
 }

@@ -66,6 +66,13 @@ const brief = (type, kind) => ({
 
 /** Orders that once gave a wrong result, and that few runs would meet. */
 const HARD_CASES = [
+  ...['issues', 'failed'].map(outcome => [
+    { ...brief('start', 'full_file'), plan: { polls: 0, outcome } },
+    {
+      ...brief('start', 'incr_file'),
+      plan: { outcome: 'early', endsAtOnce: true },
+    },
+  ]),
   [
     brief('schedule', 'full_image'),
     brief('start', 'incr_image'),

@@ -104,9 +104,15 @@ export async function readEvidence(
     const cameFirst =
       (earlyError?.time ?? 0) <=
       (run?.summary?.beganAt ?? run?.row.time ?? Infinity);
+    const { runs: known } = host.ledger.historyOf(job.clientId);
+    // A run that completed with issues has errors too, but no early one.
+    const mayOwnIt = (page?.rows ?? []).filter(
+      row =>
+        !known.some(({ id, outcome }) => id === row.id && outcome === 'issues'),
+    );
     const verdict =
       cameFirst &&
-      verdictFromEarlyError(job, earlyError, page?.rows ?? [], circumstances);
+      verdictFromEarlyError(job, earlyError, mayOwnIt, circumstances);
     if (verdict) {
       return { verdict, rows: [], candidates: rows.length };
     }

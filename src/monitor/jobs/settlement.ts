@@ -61,10 +61,10 @@ export class Settlement {
     }
     this.jobs.send(jobKey, { type: 'concluded', verdict: outcome });
     for (const next of this.rivalsOf(job)) {
-      this.jobs.send(next.key, {
-        type: 'baselineRead',
-        baseline: knownBefore(this.host.ledger, next),
-      });
+      const known = knownBefore(this.host.ledger, next);
+      // This job has a log of its own, so an early error without one may be the next job's.
+      const baseline = outcome.log ? { lastSuccess: known.lastSuccess } : known;
+      this.jobs.send(next.key, { type: 'baselineRead', baseline });
     }
     return 'ended';
   }
@@ -119,9 +119,10 @@ export class Settlement {
 
   private verdictWithoutProcess(job: Job): Verdict | null {
     const client = this.host.ledger.reportOf(job.clientId);
+    const { earlyError } = this.host.ledger.historyOf(job.clientId);
     return this.listing.processes.some(each => each.clientId === job.clientId)
       ? null
-      : verdictWhileWaiting(job, client, this.circumstancesOf(job));
+      : verdictWhileWaiting(job, client, earlyError, this.circumstancesOf(job));
   }
 
   private async judgeByLogs(
