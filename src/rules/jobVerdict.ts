@@ -1,6 +1,6 @@
 import type { ClientReport } from '../types/client';
 import type { Job } from '../types/job';
-import type { EarlyError, LogRow, RunSummary } from '../types/log';
+import type { EarlyError, LiveLog, LogRow, RunSummary } from '../types/log';
 import { NO_BACKUP_PATHS } from './clientWords';
 import { RESTART_TIME, type Verdict } from './job';
 import { mayBeLost } from './jobMatching';
@@ -102,7 +102,7 @@ export function verdictFromRuns(runs: readonly Run[]): Verdict | null {
 /** `rows` are the client's stored logs: an early error that has one is judged by that. */
 export function verdictFromEarlyError(
   job: Job,
-  earlyError: EarlyError | null,
+  { earlyError, badEndings }: LiveLog,
   rows: readonly LogRow[],
   circumstances: Circumstances,
 ): Verdict | null {
@@ -110,15 +110,15 @@ export function verdictFromEarlyError(
   if (
     !earlyError ||
     earlyError.time <= job.baseline.earlyErrorAt ||
-    earlyError.time < job.createdAt + clockOffset - CLOCK_TOLERANCE ||
-    rows.some(
-      ({ family, errors, time }) =>
-        family === 'file' &&
-        errors > 0 &&
-        time >= earlyError.time &&
-        time <= earlyError.time + SECOND,
-    )
+    earlyError.time < job.createdAt + clockOffset - CLOCK_TOLERANCE
   ) {
+    return null;
+  }
+  // Two runs can end in one second, so it is the counts that tell whether one left no log.
+  const isAtItsTime = (time: number): boolean =>
+    time >= earlyError.time && time <= earlyError.time + SECOND;
+  const logged = rows.filter(row => row.errors > 0 && isAtItsTime(row.time));
+  if (logged.length >= badEndings.filter(isAtItsTime).length) {
     return null;
   }
   return job.loginId === loginId ||

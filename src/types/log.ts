@@ -72,4 +72,6 @@ export type EarlyError = z.infer<typeof earlyErrorSchema>;
 export interface LiveLog {
   currentFile: string | null;
   earlyError: EarlyError | null;
+  /** When each run that had errors ended, whether or not it left a stored log. */
+  badEndings: number[];
 }

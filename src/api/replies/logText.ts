@@ -26,6 +26,8 @@ const LEVELS: Partial<Record<number, LogLevel>> = {
 };
 const MAX_LINE_LENGTH = 300;
 
+const FAILED = 'Backup failed';
+const WITH_ISSUES = 'Backup completed with issues';
 const LINE_START = /^(-?\d)-(\d+)-/;
 const RUN_START =
   /^Starting (unscheduled|scheduled)?.*backup(?: of volume "(.*)")?/;
@@ -64,7 +66,7 @@ function firstCause(lines: readonly LogLine[]): string | null {
   const cause = lines.find(
     line =>
       line.level === 'error' &&
-      line.message !== 'Backup failed' &&
+      line.message !== FAILED &&
       !isEarlyError(line) &&
       !isStop(line),
   );
@@ -74,7 +76,7 @@ function firstCause(lines: readonly LogLine[]): string | null {
 }
 
 function outcomeOf(lines: readonly LogLine[], errors: number): RunOutcome {
-  if (lines.some(({ message }) => message === 'Backup completed with issues')) {
+  if (lines.some(({ message }) => message === WITH_ISSUES)) {
     return 'issues';
   }
   if (
@@ -155,5 +157,11 @@ export function readLiveLog(reply: Reply): LiveLog {
   return {
     currentFile: currentFileIn(lines),
     earlyError: lastEarlyError(lines),
+    badEndings: lines
+      .filter(
+        line =>
+          isEarlyError(line) || [FAILED, WITH_ISSUES].includes(line.message),
+      )
+      .map(({ time }) => time),
   };
 }

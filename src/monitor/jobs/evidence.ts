@@ -99,20 +99,14 @@ export async function readEvidence(
     : [];
 
   if (mayFailUnlogged(job)) {
-    const { earlyError } = await host.readLiveLog(api, job.clientId);
+    const liveLog = await host.readLiveLog(api, job.clientId);
     const [run] = runs;
     const cameFirst =
-      (earlyError?.time ?? 0) <=
+      (liveLog.earlyError?.time ?? 0) <=
       (run?.summary?.beganAt ?? run?.row.time ?? Infinity);
-    const { runs: known } = host.ledger.historyOf(job.clientId);
-    // A run that completed with issues has errors too, but no early one.
-    const mayOwnIt = (page?.rows ?? []).filter(
-      row =>
-        !known.some(({ id, outcome }) => id === row.id && outcome === 'issues'),
-    );
     const verdict =
       cameFirst &&
-      verdictFromEarlyError(job, earlyError, mayOwnIt, circumstances);
+      verdictFromEarlyError(job, liveLog, page?.rows ?? [], circumstances);
     if (verdict) {
       return { verdict, rows: [], candidates: rows.length };
     }
